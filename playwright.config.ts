@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { BROWSER_LAUNCH_OPTIONS } from './e2e/support/browser';
+
+const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
+const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 1194, height: 834 },
+    locale: 'en-US',
+    hasTouch: true,
+    launchOptions: BROWSER_LAUNCH_OPTIONS,
+  },
+  webServer: { command: `sirv ${PREVIEW_DIRECTORY} --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+});
