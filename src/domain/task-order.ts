@@ -1,0 +1,42 @@
+import type { ChangeSet } from './change-set';
+import { getChildNodes, getTaskNode, type Records } from './records';
+import type { Task } from './schemas';
+import type { TaskNode } from './task-tree';
+
+export const SORT_INDEX_STEP = 10;
+
+/** Returns the sortIndex that appends a task to `siblings`. */
+export function getNextSortIndex(siblings: readonly TaskNode[]): number {
+  return (siblings.at(-1)?.task.sortIndex ?? 0) + SORT_INDEX_STEP;
+}
+
+/** Numbers `siblings` 10, 20, 30… in array order, and returns those whose sortIndex changes. */
+export function renumberTasks(siblings: readonly Task[]): Task[] {
+  return siblings.flatMap((task, index) => {
+    const sortIndex = (index + 1) * SORT_INDEX_STEP;
+    return task.sortIndex === sortIndex ? [] : { ...task, sortIndex };
+  });
+}
+
+/** Returns a copy of `items` in which the item at `fromIndex` is at `toIndex`. */
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const movedItems = [...items];
+  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
+  return movedItems;
+}
+
+/** Moves a task to `toIndex` among its siblings. */
+export function reorderTask(records: Records, taskId: string, toIndex: number): ChangeSet {
+  const { task } = getTaskNode(records, taskId);
+  const siblings = getChildNodes(records, task.projectId, task.parentId).map((node) => node.task);
+  const fromIndex = siblings.indexOf(task);
+  if (toIndex === fromIndex || toIndex < 0 || toIndex >= siblings.length) return {};
+  return { tasks: { put: renumberTasks(moveItem(siblings, fromIndex, toIndex)) } };
+}
+
+/** Converts a drop in the flat list of `rows` to an index among the dragged task's siblings. */
+export function getDropSiblingIndex(rows: readonly TaskNode[], fromRowIndex: number, toRowIndex: number): number {
+  const draggedRow = rows[fromRowIndex];
+  const rowsAboveDrop = moveItem(rows, fromRowIndex, toRowIndex).slice(0, toRowIndex);
+  return rowsAboveDrop.filter((row) => row.task.parentId === draggedRow?.task.parentId).length;
+}
