@@ -1,0 +1,69 @@
+import moment, { type Moment } from 'moment';
+import 'moment/locale/ja';
+
+import { type DayRange, type EpochDay, MILLISECONDS_PER_DAY } from '@/domain/dates';
+import type { Language } from '@/domain/schemas';
+
+/** Moment format strings. */
+interface DatePatterns {
+  monthAndDay: string;
+  monthAndYear: string;
+  month: string;
+  year: string;
+  weekdayInitial: string;
+  dateWithWeekday: string;
+  /** The two ends of a range within one year. */
+  range: [start: string, end: string];
+}
+
+type DayFormatter = (day: EpochDay) => string;
+
+export interface DateFormats {
+  /** "Mar 4, 2025" */
+  formatDate: DayFormatter;
+  /** "Tuesday, March 4, 2025" */
+  formatDateWithWeekday: DayFormatter;
+  /** "Mar 4" */
+  formatMonthAndDay: DayFormatter;
+  /** "March 2025" */
+  formatMonthAndYear: DayFormatter;
+  /** "Mar" */
+  formatMonth: DayFormatter;
+  /** "2025" */
+  formatYear: DayFormatter;
+  /** "T" */
+  formatWeekdayInitial: DayFormatter;
+  /** "Jun 1 – Jun 9, 2026", with both years if they differ. One day is formatted as a date. */
+  formatRange: (range: DayRange) => string;
+  /** "Jun 1 – Jun 9" */
+  formatRangeWithoutYear: (range: DayRange) => string;
+}
+
+export function createDateFormats(language: Language, patterns: DatePatterns): DateFormats {
+  // Importing the Japanese locale changes moment's global default, so each instance names its own.
+  const toMoment = (day: EpochDay): Moment => moment.utc(day * MILLISECONDS_PER_DAY).locale(language);
+  const format = (day: EpochDay, pattern: string): string => toMoment(day).format(pattern);
+
+  function formatEnds({ startDay, endDay }: DayRange, [startPattern, endPattern]: [string, string]): string {
+    return `${format(startDay, startPattern)} – ${format(endDay, endPattern)}`;
+  }
+
+  return {
+    formatDate: (day) => format(day, 'll'),
+    formatDateWithWeekday: (day) => format(day, patterns.dateWithWeekday),
+    formatMonthAndDay: (day) => format(day, patterns.monthAndDay),
+    formatMonthAndYear: (day) => format(day, patterns.monthAndYear),
+    formatMonth: (day) => format(day, patterns.month),
+    formatYear: (day) => format(day, patterns.year),
+    formatWeekdayInitial: (day) => format(day, patterns.weekdayInitial).charAt(0),
+    formatRange(range) {
+      if (range.startDay === range.endDay) return format(range.startDay, 'll');
+      const isWithinOneYear = toMoment(range.startDay).year() === toMoment(range.endDay).year();
+      return formatEnds(range, isWithinOneYear ? patterns.range : ['ll', 'll']);
+    },
+    formatRangeWithoutYear(range) {
+      if (range.startDay === range.endDay) return format(range.startDay, patterns.monthAndDay);
+      return formatEnds(range, [patterns.monthAndDay, patterns.monthAndDay]);
+    },
+  };
+}

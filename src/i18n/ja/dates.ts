@@ -1,0 +1,26 @@
+import { createDateFormats } from '@/i18n/date-formats';
+import type * as en from '@/i18n/en/dates';
+import { formatNumber } from '@/i18n/numbers';
+
+export const dates: typeof en.dates = {
+  ...createDateFormats('ja', {
+    monthAndDay: 'M月D日',
+    monthAndYear: 'YYYY年M月',
+    month: 'M月',
+    year: 'YYYY年',
+    weekdayInitial: 'dd',
+    dateWithWeekday: 'LL dddd',
+    range: ['ll', 'M月D日'],
+  }),
+  dayCount: (count) => `${formatNumber(count)}日間`,
+  weekCount: (count) => `${formatNumber(count)}週間`,
+  startDate: '開始日',
+  endDate: '終了日',
+  notSet: '未設定',
+  dialogTitle: '日付',
+  tomorrow: '明日',
+  afterPreviousTask: '前のタスクの翌日',
+  previousMonth: '前の月',
+  nextMonth: '次の月',
+  chooseYear: (month) => `${month}、年を選ぶ`,
+};

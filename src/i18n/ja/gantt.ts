@@ -1,0 +1,3 @@
+import type * as en from '@/i18n/en/gantt';
+
+export const gantt: typeof en.gantt = {};

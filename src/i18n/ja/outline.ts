@@ -1,0 +1,3 @@
+import type * as en from '@/i18n/en/outline';
+
+export const outline: typeof en.outline = {};

@@ -1,0 +1,3 @@
+import type * as en from '@/i18n/en/shift';
+
+export const shift: typeof en.shift = {};
