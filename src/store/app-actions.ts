@@ -1,0 +1,66 @@
+import { getLocalDay } from '@/domain/dates';
+import { createDefaultSettings } from '@/domain/settings';
+import { createPageTables } from '@/storage/commit';
+import { loadData } from '@/storage/load';
+
+import { showErrorToast } from './error-toast';
+import { createInitialState, createSettingsState, type Toast } from './state';
+import type { StoreContext } from './store-context';
+import { deleteUnreferencedFiles } from './stored-files';
+
+export interface AppActions {
+  load(): Promise<void>;
+  /** Removes every key and file, damaged ones included. Resolves with false if the keys could not be removed. */
+  deleteAllData(): Promise<boolean>;
+  refreshToday(): void;
+  showToast(toast: Toast): void;
+  dismissToast(): void;
+}
+
+async function loadState(context: StoreContext): Promise<void> {
+  const { services, store } = context;
+  const data = await loadData(services.keyValueStore, createDefaultSettings(services.deviceLocale));
+  if (!data) return store.setState({ loadStatus: 'newerFormat' });
+
+  const { records, settings, skipReasons } = data;
+  if (skipReasons.length > 0) console.warn(`Skipped while loading:\n${skipReasons.join('\n')}`);
+  // A file may belong to a skipped record, or to a database that was lost, so it is deleted only after a complete load.
+  if (data.hasSchemaVersion && skipReasons.length === 0) await deleteUnreferencedFiles(services.fileStore, records);
+
+  context.pageTables = data.pageTables;
+  store.setState({ loadStatus: 'ready', records, ...createSettingsState(settings), skippedCount: skipReasons.length });
+}
+
+async function clearStorage(context: StoreContext): Promise<void> {
+  const { services, store } = context;
+  await services.keyValueStore.clear();
+  context.pageTables = createPageTables();
+  store.setState({ ...createInitialState(createDefaultSettings(services.deviceLocale)), loadStatus: 'ready' });
+  await deleteUnreferencedFiles(services.fileStore, store.getState().records);
+}
+
+export function createAppActions(context: StoreContext): AppActions {
+  const { store, storageLock } = context;
+  return {
+    async load() {
+      try {
+        await storageLock.runExclusive(() => loadState(context));
+      } catch (error) {
+        console.warn('Loading failed:', error);
+        store.setState({ loadStatus: 'readFailed' });
+      }
+    },
+    async deleteAllData() {
+      try {
+        await storageLock.runExclusive(() => clearStorage(context));
+        return true;
+      } catch (error) {
+        await showErrorToast(context, error);
+        return false;
+      }
+    },
+    refreshToday: () => store.setState({ today: getLocalDay(new Date()) }),
+    showToast: (toast) => store.setState({ toast }),
+    dismissToast: () => store.setState({ toast: null }),
+  };
+}
