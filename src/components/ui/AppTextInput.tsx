@@ -1,0 +1,39 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography';
+
+/** `value` and `maxLength` are omitted because both interrupt Japanese input while it is being converted. */
+export interface AppTextInputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+  ref?: Ref<TextInput>;
+}
+
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  return (
+    <TextInput
+      placeholderTextColor={colors.mutedText}
+      cursorColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      // In landscape, Android would otherwise replace the screen with the keyboard's own editor.
+      disableFullscreenUI
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    // Always the Japanese font, so that it does not change during composition.
+    fontFamily: FONT_FAMILIES.regular.japanese,
+    fontSize: TEXT_VARIANTS.input.fontSize,
+    color: colors.text,
+    includeFontPadding: false,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

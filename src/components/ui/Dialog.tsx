@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDictionary } from '@/hooks/use-app-store';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './IconButton';
+
+const DEFAULT_MAX_WIDTH = 460;
+
+interface DialogProps {
+  title: string;
+  /** Called by the close button, a tap outside, Android's back action and the screen reader's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+  /** Stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  /** `auto` is a bottom sheet in a compact window and a centered dialog otherwise. */
+  presentation?: 'auto' | 'sheet' | 'centered';
+  maxWidth?: number;
+  /** False if the content has its own virtualized list. */
+  isScrollable?: boolean;
+}
+
+/** The frame of every form and prompt. Render it in a component that is opened with `useOpenOverlay`. */
+export function Dialog({
+  title,
+  onDismiss,
+  children,
+  footer,
+  presentation = 'auto',
+  maxWidth = DEFAULT_MAX_WIDTH,
+  isScrollable = true,
+}: DialogProps): ReactElement {
+  const strings = useDictionary();
+  const styles = useStyles();
+  const { isCompact, isShort } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const isSheet = presentation === 'sheet' || (presentation === 'auto' && isCompact);
+  const margins = { marginTop: insets.top + SPACING.sm, marginBottom: isSheet ? 0 : insets.bottom + SPACING.sm };
+
+  return (
+    <>
+      <Backdrop isDimmed onDismiss={onDismiss} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the frame already reserves.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, isSheet ? styles.sheetContainer : styles.centeredContainer]}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.frame, margins, { maxWidth }, isSheet && [styles.sheet, { paddingBottom: insets.bottom }]]}
+        >
+          <View style={[styles.header, isShort && styles.shortHeader]}>
+            <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={strings.common.close} onPress={onDismiss} />
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.shrinkable]}>{children}</View>
+          )}
+          <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
+  sheetContainer: { justifyContent: 'flex-end' },
+  centeredContainer: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  frame: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.elevated,
+    boxShadow: shadows.popover,
+  },
+  sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+  },
+  shortHeader: { paddingTop: 0 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
+  shrinkable: { flexShrink: 1 },
+  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  shortFooter: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+}));

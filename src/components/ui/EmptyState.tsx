@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { Illustration } from './Illustration';
+
+const MAX_TEXT_WIDTH = 360;
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** Buttons, the primary one first. */
+  children?: ReactNode;
+}
+
+/** Fills its parent. It is also the layout of full-screen errors. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const { isShort } = useWindowLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+    >
+      <Illustration icon={icon} />
+      <View style={styles.details}>
+        <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.text}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="secondaryText" style={styles.text}>
+            {message}
+          </AppText>
+        )}
+        {children && <View style={styles.buttons}>{children}</View>}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+  shortContent: { flexDirection: 'row' },
+  details: { flexShrink: 1, maxWidth: MAX_TEXT_WIDTH, gap: SPACING.sm },
+  text: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm, marginTop: SPACING.md },
+});

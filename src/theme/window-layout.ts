@@ -1,0 +1,38 @@
+import { SPACING } from './metrics';
+import { MAX_FONT_SCALE } from './typography';
+
+const MEDIUM_MIN_WIDTH = 600;
+const EXPANDED_MIN_WIDTH = 840;
+const TALL_MIN_HEIGHT = 500;
+
+export const RAIL_WIDTH = 76;
+export const BOTTOM_BAR_HEIGHT = 56;
+export const FLOATING_BUTTON_SIZE = 52;
+
+export interface WindowLayout {
+  width: number;
+  height: number;
+  /** Narrower than 600 points: a phone in portrait, or a tablet in Split View. */
+  isCompact: boolean;
+  isExpanded: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  gutter: number;
+  /** The factor by which rows of fixed height grow with the system font size. */
+  rowScale: number;
+}
+
+/** The size class depends on the window, never on the device. */
+export function getWindowLayout(width: number, height: number, fontScale: number): WindowLayout {
+  const isCompact = width < MEDIUM_MIN_WIDTH;
+  const isExpanded = width >= EXPANDED_MIN_WIDTH;
+  return {
+    width,
+    height,
+    isCompact,
+    isExpanded,
+    isShort: height < TALL_MIN_HEIGHT,
+    gutter: isCompact ? SPACING.lg : isExpanded ? SPACING.xxl : SPACING.xl,
+    rowScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+  };
+}
