@@ -1,0 +1,56 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { AppStoreContext, useAppState, useAppStore } from '@/hooks/use-app-store';
+import { ThemeContext } from '@/hooks/use-theme';
+import { useTodayRefresh } from '@/hooks/use-today-refresh';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { LoadErrorScreen } from '@/screens/LoadErrorScreen';
+import type { Services } from '@/services/services';
+import { createAppStore } from '@/store/create-app-store';
+import { DARK_THEME, LIGHT_THEME } from '@/theme/themes';
+
+/** Renders nothing while the data loads, because the splash screen still covers the app. */
+function LoadedApp(): ReactElement | null {
+  const { actions, services } = useAppStore();
+  const loadStatus = useAppState((state) => state.loadStatus);
+  useTodayRefresh();
+
+  useEffect(() => {
+    if (loadStatus === 'loading') void actions.load();
+    else services.hideSplashScreen();
+  }, [loadStatus, actions, services]);
+
+  if (loadStatus === 'loading') return null;
+  if (loadStatus !== 'ready') return <LoadErrorScreen cause={loadStatus} />;
+  return (
+    <>
+      <OverlayHost>
+        <RootNavigator />
+      </OverlayHost>
+      <ToastHost />
+    </>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [appStore] = useState(() => createAppStore(services));
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppStoreContext value={appStore}>
+          <ThemeContext value={theme}>
+            <StatusBar style="auto" />
+            <LoadedApp />
+          </ThemeContext>
+        </AppStoreContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
