@@ -56,3 +56,7 @@ export function getTaskNode(records: Records, taskId: string): TaskNode {
 export function getTaskAttachments(records: Records, taskId: string): readonly Attachment[] {
   return records.attachmentsByTaskId.get(taskId) ?? NO_ATTACHMENTS;
 }
+
+export function sumAttachmentBytes(attachments: Iterable<Attachment>): number {
+  return [...attachments].reduce((byteCount, attachment) => byteCount + attachment.sizeBytes, 0);
+}

@@ -1,6 +1,6 @@
 import { getLocalDay } from '@/domain/dates';
 import { createDefaultSettings } from '@/domain/settings';
-import { createPageTables } from '@/storage/commit';
+import { createPageTables, writeChanges } from '@/storage/commit';
 import { loadData } from '@/storage/load';
 
 import { showErrorToast } from './error-toast';
@@ -10,7 +10,7 @@ import { deleteUnreferencedFiles } from './stored-files';
 
 export interface AppActions {
   load(): Promise<void>;
-  /** Removes every key and file, damaged ones included. Resolves with false if the keys could not be removed. */
+  /** Removes every record and file, damaged ones included, and keeps the language. Resolves with false if nothing was removed. */
   deleteAllData(): Promise<boolean>;
   refreshToday(): void;
   showToast(toast: Toast): void;
@@ -33,9 +33,14 @@ async function loadState(context: StoreContext): Promise<void> {
 
 async function clearStorage(context: StoreContext): Promise<void> {
   const { services, store } = context;
+  const settings = { ...createDefaultSettings(services.deviceLocale), language: store.getState().settings.language };
   await services.keyValueStore.clear();
   context.pageTables = createPageTables();
-  store.setState({ ...createInitialState(createDefaultSettings(services.deviceLocale)), loadStatus: 'ready' });
+  store.setState({ ...createInitialState(settings), loadStatus: 'ready' });
+  // This also restores schemaVersion, so the next launch deletes any file that remains. The data is gone even if it fails.
+  await writeChanges(services.keyValueStore, context.pageTables, { settings }).catch((error) =>
+    console.warn('Storing the language failed:', error),
+  );
   await deleteUnreferencedFiles(services.fileStore, store.getState().records);
 }
 
