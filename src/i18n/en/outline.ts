@@ -1,1 +1,1 @@
-export const outline = {};
+export const outline = { title: 'Paste outline' };

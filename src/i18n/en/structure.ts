@@ -1,1 +1,19 @@
-export const structure = {};
+export const structure = {
+  moveToParent: 'Move to another parent',
+  makeParent: 'Make parent task',
+  makeSubtask: 'Make subtask of…',
+  searchParents: 'Search parent tasks',
+  noMatchingParents: 'No parent task matches. Try other words.',
+  movedToParent: 'Task moved',
+  madeParent: 'Now a parent task',
+  duplicateTask: 'Duplicate',
+  copySuffix: ' (copy)',
+  taskDuplicated: 'Task duplicated',
+  taskDuplicatedWithoutAttachments: 'Duplicated without attachments',
+  duplicateProject: 'Duplicate project',
+  newStartDate: 'New start date',
+  sameDates: 'Same dates',
+  copyRange: (range: string) => `The copy runs ${range}.`,
+  duplicateProjectNote: 'Tasks and memos are copied, and every status becomes Not Started. Attachments are not copied.',
+  confirmDuplicate: 'Duplicate',
+};

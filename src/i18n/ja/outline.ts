@@ -1,3 +1,3 @@
 import type * as en from '@/i18n/en/outline';
 
-export const outline: typeof en.outline = {};
+export const outline: typeof en.outline = { title: 'アウトラインを貼り付け' };

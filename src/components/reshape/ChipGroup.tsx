@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { SPACING } from '@/theme/metrics';
+
+interface ChipGroupProps<Value> {
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+}
+
+/** A labeled choice of exactly one value. */
+export function ChipGroup<Value>({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View>
+      <AppText variant="strongBody">{label}</AppText>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {values.map((value, index) => (
+          <Chip
+            key={index}
+            label={getLabel(value)}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs + SPACING.xxs, marginTop: SPACING.xxs },
+});

@@ -1,0 +1,122 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SingleDateDialog } from '@/components/dates/SingleDateDialog';
+import { AppText } from '@/components/ui/AppText';
+import { Dialog } from '@/components/ui/Dialog';
+import { FieldError } from '@/components/ui/FieldError';
+import { FooterButtons } from '@/components/ui/FooterButtons';
+import { Notice } from '@/components/ui/Notice';
+import { PropertyGroup, PropertyRow } from '@/components/ui/PropertyRows';
+import { TextField } from '@/components/ui/TextField';
+import { UnsavedChangesDialog } from '@/components/ui/UnsavedChangesDialog';
+import { toEpochDay } from '@/domain/dates';
+import { createCopyName, getCopyOffset } from '@/domain/duplicate';
+import { MAX_PROJECT_NAME_LENGTH } from '@/domain/limits';
+import { summarizeProject } from '@/domain/project-summary';
+import { getProject, getTaskTree } from '@/domain/records';
+import { findFieldErrors, projectFieldsSchema } from '@/domain/schemas';
+import { isWithinDateLimits, shiftRange } from '@/domain/shift';
+import { normalizeLine } from '@/domain/text';
+import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
+import { type OverlayProps, useOpenOverlay } from '@/hooks/use-overlay';
+import { useSingleFlight } from '@/hooks/use-single-flight';
+import { SPACING } from '@/theme/metrics';
+
+interface DuplicateProjectDialogProps extends OverlayProps {
+  projectId: string;
+  onDuplicated?: (newProjectId: string) => void;
+}
+
+export function DuplicateProjectDialog({
+  projectId,
+  onDuplicated,
+  onClose,
+}: DuplicateProjectDialogProps): ReactElement {
+  const { structure, projects, common, dates, errors } = useDictionary();
+  const { duplicateProject } = useActions();
+  const openOverlay = useOpenOverlay();
+  const records = useAppState((state) => state.records);
+  const initialName = createCopyName(
+    getProject(records, projectId).name,
+    structure.copySuffix,
+    MAX_PROJECT_NAME_LENGTH,
+  );
+  const [nameText, setNameText] = useState(initialName);
+  const [startDate, setStartDate] = useState<string | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const name = normalizeLine(nameText);
+  const nameErrorCode = findFieldErrors(projectFieldsSchema, { name })?.name;
+  const nameError = nameErrorCode === 'required' ? projects.nameRequired : common.tooLong(MAX_PROJECT_NAME_LENGTH);
+  const { range } = summarizeProject(getTaskTree(records, projectId));
+  const copyRange = range && shiftRange(range, getCopyOffset(range, startDate));
+  const isOutOfRange = copyRange !== null && !isWithinDateLimits(copyRange);
+
+  const submitForm = useSingleFlight(async () => {
+    setHasSubmitted(true);
+    if (nameErrorCode || isOutOfRange) return;
+    const project = await duplicateProject(projectId, { name, startDate });
+    if (!project) return;
+    onClose();
+    onDuplicated?.(project.id);
+  });
+
+  function requestClose(): void {
+    if (nameText === initialName) onClose();
+    else openOverlay(UnsavedChangesDialog, { onSave: submitForm, onDiscard: onClose });
+  }
+
+  return (
+    <Dialog
+      title={structure.duplicateProject}
+      onDismiss={requestClose}
+      footer={
+        <FooterButtons
+          secondary={{ label: common.cancel, onPress: requestClose }}
+          primary={{ label: structure.confirmDuplicate, onPress: submitForm }}
+        />
+      }
+    >
+      <TextField
+        label={projects.name}
+        text={nameText}
+        maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
+        error={hasSubmitted && nameErrorCode ? nameError : undefined}
+        returnKeyType="done"
+        selectTextOnFocus
+        onChangeText={setNameText}
+      />
+      {copyRange && (
+        <View style={styles.dates}>
+          <PropertyGroup isInvalid={isOutOfRange}>
+            <PropertyRow
+              icon="event"
+              label={structure.newStartDate}
+              value={startDate === null ? structure.sameDates : dates.formatDate(toEpochDay(startDate))}
+              onPress={() =>
+                openOverlay(SingleDateDialog, {
+                  title: structure.newStartDate,
+                  date: startDate,
+                  onSelect: setStartDate,
+                })
+              }
+            />
+          </PropertyGroup>
+          {isOutOfRange ? (
+            <FieldError message={errors.dateOutOfRange} />
+          ) : (
+            <AppText variant="caption" color="secondaryText">
+              {structure.copyRange(dates.formatRange(copyRange))}
+            </AppText>
+          )}
+        </View>
+      )}
+      <Notice message={structure.duplicateProjectNote} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { gap: SPACING.sm },
+});
