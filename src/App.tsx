@@ -4,12 +4,14 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AppStoreContext, useAppState, useAppStore } from '@/hooks/use-app-store';
 import { ThemeContext } from '@/hooks/use-theme';
 import { useTodayRefresh } from '@/hooks/use-today-refresh';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { CrashScreen } from '@/screens/CrashScreen';
 import { LoadErrorScreen } from '@/screens/LoadErrorScreen';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/create-app-store';
@@ -47,7 +49,9 @@ export function App({ services }: { services: Services }): ReactElement {
         <AppStoreContext value={appStore}>
           <ThemeContext value={theme}>
             <StatusBar style="auto" />
-            <LoadedApp />
+            <ErrorBoundary Fallback={CrashScreen}>
+              <LoadedApp />
+            </ErrorBoundary>
           </ThemeContext>
         </AppStoreContext>
       </SafeAreaProvider>
