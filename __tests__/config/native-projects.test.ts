@@ -46,9 +46,23 @@ function readPlistStrings(key) {
   return items.match(/(?<=<string>)[^<]+/g);
 }
 
-/** A font's name table holds its PostScript name as big-endian UTF-16. */
-function hasPostScriptName(fontPath, name) {
-  return readFileSync(fontPath).includes(Buffer.from(name, 'utf16le').swap16());
+function listOffsets(firstOffset, count, size) {
+  return Array.from({ length: count }, (_, index) => firstOffset + index * size);
+}
+
+/** Reads the Windows record of name 6 from the font's OpenType `name` table. */
+function readPostScriptName(fontPath) {
+  const font = readFileSync(fontPath);
+  const tableRecord = listOffsets(12, font.readUInt16BE(4), 16).find(
+    (offset) => font.toString('ascii', offset, offset + 4) === 'name',
+  );
+  const table = font.subarray(font.readUInt32BE(tableRecord + 8));
+  const nameRecord = listOffsets(6, table.readUInt16BE(2), 12).find(
+    (offset) => table.readUInt16BE(offset) === 3 && table.readUInt16BE(offset + 6) === 6,
+  );
+  const textOffset = table.readUInt16BE(4) + table.readUInt16BE(nameRecord + 10);
+  const text = table.subarray(textOffset, textOffset + table.readUInt16BE(nameRecord + 8));
+  return text.swap16().toString('utf16le');
 }
 
 beforeAll(() => {
@@ -119,7 +133,7 @@ describe('the generated Android project', () => {
       const [, familyResource] = application.match(new RegExp(`addCustomFont\\(this, "${family}", R\\.font\\.(\\w+)`));
       const [, fileResource] = readOutput(`${ANDROID_MAIN}/res/font/${familyResource}.xml`).match(/@font\/(\w+)/);
       const fontPath = join(outputDirectory, ANDROID_MAIN, `res/font/${fileResource}.ttf`);
-      expect(hasPostScriptName(fontPath, postScriptName)).toBe(true);
+      expect(readPostScriptName(fontPath)).toBe(postScriptName);
     },
   );
 });
@@ -179,11 +193,11 @@ describe('the generated iOS project', () => {
     },
   );
 
-  test.each(FONT_NAMES)('embeds and registers a font whose PostScript name is %s', (name) => {
+  test('embeds fonts whose PostScript names are the font families of the theme', () => {
     const fontPaths = readPlistStrings('UIAppFonts').map((fileName) => {
       const [, relativePath] = readProject().match(new RegExp(`path = "([^"]*/${fileName})"`));
       return join(outputDirectory, 'ios', relativePath);
     });
-    expect(fontPaths.filter((fontPath) => hasPostScriptName(fontPath, name))).toHaveLength(1);
+    expect(new Set(fontPaths.map(readPostScriptName))).toEqual(new Set(FONT_NAMES));
   });
 });
