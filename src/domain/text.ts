@@ -1,7 +1,7 @@
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const LINE_BREAKS_AND_TABS = /[\t\n\r\u2028\u2029]+/g;
 const ZERO_WIDTH_SPACES = /[\u200B\uFEFF]/g;
-const KATAKANA = /[\u30A1-\u30F6]/g;
+const KATAKANA = /[\u30A1-\u30F6\u30FD\u30FE]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /** Counts Unicode code points, so "𠮷" is one character. */
