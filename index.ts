@@ -4,6 +4,8 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { createNativeServices } from '@/services/native/create-native-services';
 
-const services = createNativeServices();
+import { version } from './package.json';
+
+const services = createNativeServices(version);
 
 registerRootComponent(() => createElement(App, { services }));

@@ -2,12 +2,17 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
-import { createBrowserServices } from './browser-services';
+import { createBrowserServices, withFullDisk } from './browser-services';
 import { loadFonts } from './fonts';
+import { seedSampleData } from './sample-data';
 
+/** URL switches: `?sample`, `?photos=denied`, `?photos=limited` and `?disk=full`. */
 async function startPreview(): Promise<void> {
+  const switches = new URLSearchParams(location.search);
   await loadFonts();
-  const services = createBrowserServices();
+  const browserServices = createBrowserServices(switches.get('photos'));
+  if (switches.has('sample')) await seedSampleData(browserServices);
+  const services = switches.get('disk') === 'full' ? withFullDisk(browserServices) : browserServices;
   registerRootComponent(() => <App services={services} />);
 }
 

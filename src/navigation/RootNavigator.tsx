@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '@/hooks/use-theme';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { ImageViewerScreen } from '@/screens/ImageViewerScreen';
+import { PdfViewerScreen } from '@/screens/PdfViewerScreen';
 import { ProjectScreen } from '@/screens/ProjectScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import type { RootStackParams } from './routes';
 
@@ -29,6 +32,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+        <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,9 @@ export type RootStackParams = {
   Home: undefined;
   /** With `chartTarget` the project opens on its Gantt tab, at that task if one is named. */
   Project: { projectId: string; chartTarget?: { taskId?: string } };
+  Settings: undefined;
+  ImageViewer: { attachmentId: string };
+  PdfViewer: { attachmentId: string };
 };
 
 export type ProjectTabParams = {

@@ -1,7 +1,11 @@
+import type { ComponentType } from 'react';
+
 import type { DeviceLocale } from '@/domain/settings';
 
 import type { FileStore } from './file-store';
 import type { KeyValueStore } from './key-value-store';
+import type { PdfViewerProps } from './pdf-viewer';
+import type { DocumentPicker, ImageConverter, ImagePicker } from './pickers';
 
 /** `light` marks a status change or a drop, `selection` a snapped day, `success` and `error` the result of Save. */
 export type HapticFeedback = 'light' | 'selection' | 'success' | 'error';
@@ -10,8 +14,15 @@ export type HapticFeedback = 'light' | 'selection' | 'success' | 'error';
 export interface Services {
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  imagePicker: ImagePicker;
+  documentPicker: DocumentPicker;
+  imageConverter: ImageConverter;
+  PdfViewer: ComponentType<PdfViewerProps>;
   haptics: { play(feedback: HapticFeedback): void };
   deviceLocale: DeviceLocale;
+  appVersion: string;
   generateId(): string;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
   hideSplashScreen(): void;
 }

@@ -1,3 +1,74 @@
+import { MAX_ATTACHMENT_MEGABYTES } from '@/domain/attachment-files';
+import { MAX_ATTACHMENTS_PER_TASK } from '@/domain/limits';
 import type * as en from '@/i18n/en/attachments';
 
-export const attachments: typeof en.attachments = {};
+function describeFile(fileName: string | null): string {
+  return fileName === null ? '選択したファイル' : `「${fileName}」`;
+}
+
+export const attachments: typeof en.attachments = {
+  heading: '添付ファイル',
+  count: (count) => `${count} / ${MAX_ATTACHMENTS_PER_TASK}件`,
+  emptyHint: `写真やPDFを添付できます（1件${MAX_ATTACHMENT_MEGABYTES}MBまで）。`,
+  addImage: '画像を追加',
+  addPdf: 'PDFを追加',
+  tileLabel: {
+    image: (fileName) => `画像、${fileName}`,
+    pdf: (fileName) => `PDF、${fileName}`,
+  },
+  preparing: '準備中…',
+  progress: (fileNumber, totalCount) => `${totalCount}件中${fileNumber}件目を追加中…`,
+  importInProgress: 'ほかのファイルを追加中です。少し待ってからお試しください。',
+
+  refusalTitles: {
+    tooLarge: 'ファイルが大きすぎます',
+    tooMany: '添付できる件数を超えています',
+    unsupportedType: '対応していない形式です',
+    empty: 'ファイルが空です',
+    unreadable: 'ファイルを読み込めません',
+    diskFull: 'ストレージの空き容量が足りません',
+  },
+  refusalMessages: {
+    tooLarge: (fileName) => `${describeFile(fileName)}は${MAX_ATTACHMENT_MEGABYTES}MBを超えています。`,
+    tooMany: (fileName) =>
+      fileName === null
+        ? `このタスクにはすでに${MAX_ATTACHMENTS_PER_TASK}件添付されています。追加するには、いずれかを削除してください。`
+        : `「${fileName}」を追加すると、上限の${MAX_ATTACHMENTS_PER_TASK}件を超えます。`,
+    unsupportedType: (fileName) =>
+      `${describeFile(fileName)}は添付できません。JPEG、PNG、HEIC、PDFのいずれかを選んでください。`,
+    empty: (fileName) => `${describeFile(fileName)}にはデータがありません。`,
+    unreadable: (fileName) =>
+      `${describeFile(fileName)}は破損しているか、この端末にダウンロードされていない可能性があります。`,
+    diskFull: (fileName) =>
+      `${describeFile(fileName)}を保存できません。空き容量を増やしてから、もう一度お試しください。`,
+  },
+  nothingAdded: 'ファイルは追加されていません。',
+  acknowledge: 'OK',
+
+  accessDeniedTitle: '写真へのアクセスを許可してください',
+  accessDeniedMessage:
+    '画像を添付するには、設定でNidanに写真へのアクセスを許可してください。コピーするのは選んだ写真だけで、端末の外には送信しません。',
+  accessLimited: '写真へのアクセスが制限されています。Nidanが受け取るのは選んだ写真だけです。',
+  openSettings: '設定を開く',
+
+  remove: '削除',
+  removeAttachment: '添付ファイルを削除',
+  removeTitle: '添付ファイルを削除しますか？',
+  removeMessage: (fileName) => `「${fileName}」をこのタスクから削除します。この操作は取り消せません。`,
+
+  loading: '読み込み中…',
+  previousImage: '前の画像',
+  nextImage: '次の画像',
+  imagePosition: (imageNumber, imageCount) => `${imageNumber} / ${imageCount}`,
+  pagePosition: (pageNumber, pageCount) => `${pageNumber} / ${pageCount}ページ`,
+  failureTitles: {
+    missing: 'ファイルが見つかりません',
+    locked: 'このPDFはロックされています',
+    damaged: 'このファイルは開けません',
+  },
+  failureMessages: {
+    missing: 'この端末にファイルが残っていません。削除してから、必要に応じて添付し直してください。',
+    locked: 'パスワードで保護されています。パスワードのないPDFを添付し直してください。',
+    damaged: '破損している可能性があります。削除してから、元のファイルを添付し直してください。',
+  },
+};

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useDictionary } from '@/hooks/use-app-store';
+import { useTheme } from '@/hooks/use-theme';
+import type { ImportProgress } from '@/store/import-selection';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+
+/** As high as the buttons that it replaces, so the layout does not shift. */
+export function ImportProgressRow({ progress }: { progress: ImportProgress | 'picking' }): ReactElement {
+  const strings = useDictionary().attachments;
+  const { colors } = useTheme();
+  const label =
+    progress === 'picking' ? strings.preparing : strings.progress(progress.completedCount + 1, progress.totalCount);
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.row}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <AppText color="secondaryText" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  label: { flex: 1 },
+});
