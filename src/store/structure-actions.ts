@@ -1,5 +1,7 @@
 import { duplicateProject, duplicateTask, type ProjectCopyFields } from '@/domain/duplicate';
 import { makeParentTask, moveTaskToParent } from '@/domain/move-task';
+import { createOutlineTasks } from '@/domain/outline/outline-tasks';
+import type { OutlineEntry } from '@/domain/outline/outline-types';
 import { getTaskAttachments, getTaskNode, type Records } from '@/domain/records';
 import type { Project, Settings, Task } from '@/domain/schemas';
 import { expandTasks } from '@/domain/settings';
@@ -17,6 +19,8 @@ export interface StructureActions {
   duplicateTask(taskId: string): Promise<Commit | null>;
   /** Resolves with the new project, or null if it was not saved. */
   duplicateProject(projectId: string, fields: ProjectCopyFields): Promise<Project | null>;
+  /** Resolves with the first new task, or null if nothing was saved. */
+  addOutline(projectId: string, entries: readonly OutlineEntry[]): Promise<Task | null>;
 }
 
 function expandParents(settings: Settings, tasks: readonly Task[] = []): Settings {
@@ -64,6 +68,14 @@ export function createStructureActions(context: StoreContext): StructureActions 
         return { ...changes, settings: expandParents(settings, changes.tasks?.put) };
       });
       return commit?.changes.projects?.put?.[0] ?? null;
+    },
+    async addOutline(projectId, entries) {
+      const commit = await commitChanges(context, ({ records, settings }, ruleContext) => {
+        const tasks = createOutlineTasks(records, projectId, entries, ruleContext);
+        return { tasks: { put: tasks }, settings: expandParents(settings, tasks) };
+      });
+      if (commit) context.store.setState({ toast: { message: (strings) => strings.outline.added(entries.length) } });
+      return commit?.changes.tasks?.put?.[0] ?? null;
     },
   };
 }

@@ -1,0 +1,117 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { Dialog } from '@/components/ui/Dialog';
+import { FooterButtons } from '@/components/ui/FooterButtons';
+import { UnsavedChangesDialog } from '@/components/ui/UnsavedChangesDialog';
+import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
+import { useActions, useDictionary } from '@/hooks/use-app-store';
+import { type OverlayProps, useOpenOverlay } from '@/hooks/use-overlay';
+import { useSingleFlight } from '@/hooks/use-single-flight';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
+
+import { OutlinePreview } from './OutlinePreview';
+
+const MAX_WIDTH = 920;
+/** The panes shrink from this height when the window or the keyboard leaves less. */
+const PANES_HEIGHT = 520;
+
+interface OutlineDialogProps extends OverlayProps {
+  projectId: string;
+  onAdded?: (firstTaskId: string) => void;
+}
+
+export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProps): ReactElement {
+  const strings = useDictionary();
+  const styles = useStyles();
+  const { isCompact, isShort } = useWindowLayout();
+  const { addOutline } = useActions();
+  const openOverlay = useOpenOverlay();
+  const [text, setText] = useState('');
+  const previewedOutline = parseOutline(useDeferredValue(text));
+
+  const submitOutline = useSingleFlight(async () => {
+    // The preview can be a keystroke behind.
+    const outline = parseOutline(text);
+    const firstTask = canAddOutline(outline) ? await addOutline(projectId, outline.entries) : null;
+    if (!firstTask) return;
+    onClose();
+    onAdded?.(firstTask.id);
+  });
+
+  function requestClose(): void {
+    if (text.trim() === '') onClose();
+    else openOverlay(UnsavedChangesDialog, { onSave: submitOutline, onDiscard: onClose });
+  }
+
+  return (
+    <Dialog
+      title={strings.outline.title}
+      onDismiss={requestClose}
+      maxWidth={MAX_WIDTH}
+      isScrollable={false}
+      footer={
+        <View style={!isCompact && styles.wideFooter}>
+          <FooterButtons
+            secondary={{ label: strings.common.cancel, onPress: requestClose }}
+            primary={{
+              label: strings.outline.submit(previewedOutline.entries.length),
+              testID: 'outline-submit',
+              disabled: !canAddOutline(previewedOutline),
+              onPress: submitOutline,
+            }}
+          />
+        </View>
+      }
+    >
+      <View style={[styles.panes, !isCompact && styles.widePanes]}>
+        <View style={styles.inputPane}>
+          {!isShort && (
+            <AppText aria-hidden variant="strongBody" isScaleLimited>
+              {strings.outline.input}
+            </AppText>
+          )}
+          <AppTextInput
+            testID="outline-input"
+            aria-label={strings.outline.input}
+            placeholder={strings.outline.example}
+            multiline
+            autoCorrect={false}
+            smartInsertDelete={false}
+            onChangeText={setText}
+            style={styles.input}
+          />
+        </View>
+        <View style={isCompact ? styles.compactPreviewPane : styles.previewPane}>
+          <OutlinePreview outline={previewedOutline} />
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panes: { height: PANES_HEIGHT, flexShrink: 1, gap: SPACING.lg },
+  widePanes: { flexDirection: 'row', gap: SPACING.xl },
+  inputPane: { flex: 1, gap: SPACING.xs + SPACING.xxs },
+  previewPane: { flex: 1 },
+  compactPreviewPane: { flex: 1.6 },
+  input: {
+    flex: 1,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderRadius: RADIUS.field,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.nested,
+    lineHeight: TEXT_VARIANTS.input.lineHeight,
+    textAlignVertical: 'top',
+  },
+  wideFooter: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.xl / 2 },
+}));

@@ -1,0 +1,95 @@
+import { normalizeLine } from '@/domain/text';
+
+import { measureIndent } from './nesting';
+
+/** Among lines with the same indentation, a line is inside the preceding line of a lower rank. */
+export const RANK = { section: -1, plain: 0, number: 1, bullet: Infinity } as const;
+
+export interface NoteLine {
+  lineNumber: number;
+  indent: number;
+  /** 1 to 6 for a Markdown heading, otherwise null. */
+  headingLevel: number | null;
+  /** A value of RANK. "1.1" is one rank above "1.". */
+  rank: number;
+  isChecked: boolean;
+  title: string;
+}
+
+const HEADING = /^(#{1,6})(?:\s+|$)/;
+const SECTION_MARK = /^[■◆▼]\s*/;
+/** A hyphen or asterisk stays when it is part of the title, as in "-5°C" and "*Urgent*". Word pastes "o" and a tab. */
+const BULLET = /^(?:[•・･◦▪▫‣⁃●○◇\uF0A7\uF0B7]|[-*+–—－＊](?=\s|$)|-(?![\d.-])|\*(?!.*\*)|(?:o|§|[a-z][.)])(?=\t))\s*/;
+const CHECKBOX = /^(?:[[［][ \u3000]?[\]］]|[☐□]|([[［][xXｘＸ✓][\]］]|[☑☒✅✓✔]\uFE0F?))\s*/;
+/** "1.", "1)", "(1)", "①" and "1.2.": the punctuation shows that the number is not part of the title. */
+const PUNCTUATED_NUMBER =
+  /^(?:[(（]?([\d０-９]{1,4}(?:[.．][\d０-９]{1,4})*)(?:[.．](?![\d０-９])|[)）])|[\u2460-\u2473])\s*/;
+/** "1", "1.2" and "1-2", which can also begin a title. Japanese text follows the number without a space. */
+const BARE_NUMBER = /^([\d０-９]{1,4}(?:[.．\-－][\d０-９]{1,4})*)(?:\s+|(?=[\u3040-\u9FFF]))/;
+const NUMBER_SEPARATOR = /[.-]/;
+
+/** Splits "1.2" or "１－２" into its parts. */
+export function splitNumber(text: string): number[] {
+  return text.normalize('NFKC').split(NUMBER_SEPARATOR).filter(Boolean).map(Number);
+}
+
+function findNumber(pattern: RegExp, line: string): string[] {
+  const number = pattern.exec(line.trim().replace(HEADING, '').replace(BULLET, ''))?.[1];
+  return number === undefined ? [] : [splitNumber(number).join('.')];
+}
+
+/**
+ * Returns the bare numbers that belong to the note's numbering: "1.2" needs "1.1" and a parent or sibling, and "2" needs
+ * "2.1" or such a "1". Any other bare number is part of its title, as in "3 coats of paint" and "1.5 hours".
+ */
+export function findOutlineNumbers(lines: readonly string[]): ReadonlySet<string> {
+  const bareNumbers = lines.flatMap((line) => findNumber(BARE_NUMBER, line));
+  const allNumbers = new Set([...bareNumbers, ...lines.flatMap((line) => findNumber(PUNCTUATED_NUMBER, line))]);
+  const outlineNumbers = new Set<string>();
+  for (const number of bareNumbers) {
+    const prefix = number.split('.').slice(0, -1).join('.');
+    const isOutlineNumber =
+      prefix === ''
+        ? [number, Number(number) + 1].some((parent) => allNumbers.has(`${parent}.1`)) ||
+          outlineNumbers.has(String(Number(number) - 1))
+        : allNumbers.has(`${prefix}.1`) && (allNumbers.has(prefix) || allNumbers.has(`${prefix}.2`));
+    if (isOutlineNumber) outlineNumbers.add(number);
+  }
+  return outlineNumbers;
+}
+
+/** Separates the markers of a line from its title. `outlineNumbers` is the result of `findOutlineNumbers`. */
+export function parseNoteLine(text: string, lineNumber: number, outlineNumbers: ReadonlySet<string>): NoteLine {
+  let remainingText = text.trim();
+  function consumePrefix(pattern: RegExp): RegExpExecArray | null {
+    const match = pattern.exec(remainingText);
+    remainingText = remainingText.slice(match?.[0].length ?? 0);
+    return match;
+  }
+
+  const hasOutlineNumber = findNumber(BARE_NUMBER, text).some((number) => outlineNumbers.has(number));
+  const heading = consumePrefix(HEADING);
+  const bullet = consumePrefix(BULLET);
+  const sectionMark = consumePrefix(SECTION_MARK);
+  const number = consumePrefix(hasOutlineNumber ? BARE_NUMBER : PUNCTUATED_NUMBER);
+  const checkbox = consumePrefix(CHECKBOX);
+
+  let rank: number = RANK.plain;
+  if (bullet) rank = RANK.bullet;
+  else if (sectionMark) rank = RANK.section;
+  else if (number) rank = number[1] === undefined ? RANK.number : splitNumber(number[1]).length;
+
+  return {
+    lineNumber,
+    indent: measureIndent(text),
+    headingLevel: heading?.[1]?.length ?? null,
+    rank,
+    isChecked: checkbox?.[1] !== undefined,
+    title: normalizeLine(remainingText),
+  };
+}
+
+/** True if the line's first tab-separated cell begins with a bullet or a punctuated number. */
+export function startsWithListMarker(line: string): boolean {
+  return [BULLET, CHECKBOX, PUNCTUATED_NUMBER].some((pattern) => pattern.test(line.trimStart()));
+}
