@@ -53,8 +53,18 @@ function listAttachmentsToCheck(nextRecords: Records, changes: ChangeSet): Attac
   ];
 }
 
-/** Throws a RuleError if a record in `changes` fails its schema. */
+/** The pages and the in-memory indexes would resolve two changes to one id differently. */
+function assertUniqueIds(changedIds: readonly string[]): void {
+  if (new Set(changedIds).size < changedIds.length) {
+    throw new RuleError('invalidChange', 'An id appears more than once in put and removeIds');
+  }
+}
+
+/** Throws a RuleError if a record in `changes` fails its schema or is changed twice. */
 export function assertValidRecords(changes: ChangeSet): void {
+  assertUniqueIds(listChangedIds(changes.projects));
+  assertUniqueIds(listChangedIds(changes.tasks));
+  assertUniqueIds(listChangedIds(changes.attachments));
   assertSchema(projectSchema, changes.projects?.put);
   assertSchema(taskSchema, changes.tasks?.put);
   assertSchema(attachmentSchema, changes.attachments?.put);

@@ -3,6 +3,7 @@ import { createDefaultSettings } from '@/domain/settings';
 import { createPageTables, writeChanges } from '@/storage/commit';
 import { loadData } from '@/storage/load';
 
+import { assertWritable } from './commit-changes';
 import { showErrorToast } from './error-toast';
 import { createInitialState, createSettingsState, type Toast } from './state';
 import type { StoreContext } from './store-context';
@@ -33,6 +34,7 @@ async function loadState(context: StoreContext): Promise<void> {
 
 async function clearStorage(context: StoreContext): Promise<void> {
   const { services, store } = context;
+  assertWritable(store.getState());
   const settings = { ...createDefaultSettings(services.deviceLocale), language: store.getState().settings.language };
   await services.keyValueStore.clear();
   context.pageTables = createPageTables();

@@ -18,9 +18,14 @@ export interface Commit {
   records: Records;
 }
 
+/** Data that was not loaded, or that a newer release wrote, must not be changed. */
+export function assertWritable({ loadStatus }: AppState): void {
+  if (loadStatus !== 'ready') throw new Error(`Cannot write while loadStatus is ${loadStatus}`);
+}
+
 async function runTransaction({ services, store, pageTables }: StoreContext, rule: Rule): Promise<Commit> {
   const state = store.getState();
-  if (state.loadStatus !== 'ready') throw new Error(`Cannot write while loadStatus is ${state.loadStatus}`);
+  assertWritable(state);
 
   const timestamp = new Date().toISOString();
   const ruleChanges = rule(state, { timestamp, generateId: services.generateId });
