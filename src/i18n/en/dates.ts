@@ -21,5 +21,7 @@ export const dates = {
   afterPreviousTask: 'After previous task',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  previousYears: 'Earlier years',
+  nextYears: 'Later years',
   chooseYear: (month: string) => `${month}, choose a year`,
 };

@@ -22,5 +22,7 @@ export const dates: typeof en.dates = {
   afterPreviousTask: '前のタスクの翌日',
   previousMonth: '前の月',
   nextMonth: '次の月',
+  previousYears: '前の12年',
+  nextYears: '次の12年',
   chooseYear: (month) => `${month}、年を選ぶ`,
 };

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Dialog } from '@/components/ui/Dialog';
+import { FooterButtons } from '@/components/ui/FooterButtons';
+import type { EpochDay } from '@/domain/dates';
+import { getHolidayName } from '@/domain/holidays';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { SPACING } from '@/theme/metrics';
+
+import type { CalendarSelection } from './CalendarDay';
+import { MonthCalendar } from './MonthCalendar';
+
+const TWO_COLUMN_MAX_WIDTH = 720;
+
+interface CalendarDialogProps {
+  title: string;
+  selection: CalendarSelection;
+  /** The day that was picked last. Its holiday name is shown. */
+  pickedDay: EpochDay | null;
+  fields?: ReactNode;
+  presets: ReactNode;
+  onClear: () => void;
+  onDone: () => void;
+  onDismiss: () => void;
+}
+
+/** The layout of both date dialogs. In a short window the calendar is beside the other controls. */
+export function CalendarDialog({
+  title,
+  selection,
+  pickedDay,
+  fields,
+  presets,
+  onClear,
+  onDone,
+  onDismiss,
+}: CalendarDialogProps): ReactElement {
+  const { common, dates } = useDictionary();
+  const { isShort, isCompact } = useWindowLayout();
+  const { language, showJapaneseHolidays } = useAppState((state) => state.settings);
+  const hasTwoColumns = isShort && !isCompact;
+  const holidayName = showJapaneseHolidays && pickedDay !== null && getHolidayName(pickedDay, language);
+
+  return (
+    <Dialog
+      title={title}
+      maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined}
+      onDismiss={onDismiss}
+      footer={
+        <FooterButtons
+          secondary={{ label: common.clear, onPress: onClear }}
+          primary={{ label: common.done, onPress: onDone }}
+        />
+      }
+    >
+      <View style={hasTwoColumns && styles.columns}>
+        <View style={[styles.controls, hasTwoColumns && styles.column]}>
+          {fields}
+          <View style={styles.presets}>{presets}</View>
+        </View>
+        <View style={hasTwoColumns && styles.column}>
+          <MonthCalendar {...selection} />
+          {showJapaneseHolidays && (
+            <AppText aria-live="polite" variant="strongCaption" color="danger" style={styles.holiday}>
+              {holidayName ? `${dates.formatMonthAndDay(pickedDay)} · ${holidayName}` : '\u00A0'}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.xxxl },
+  column: { flex: 1 },
+  controls: { gap: SPACING.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  holiday: { textAlign: 'center' },
+});

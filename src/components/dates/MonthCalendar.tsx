@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+
+import { type CalendarSelection, CalendarSelectionContext } from './CalendarDay';
+import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from './month-index';
+import { MonthGrid } from './MonthGrid';
+import { YearGrid, YEARS_PER_PAGE } from './YearGrid';
+
+/** Six weeks and the weekday labels, so the dialog keeps its height from month to month. */
+const GRID_HEIGHT = 6 * TOUCH_TARGET_SIZE + SPACING.lg;
+
+export function MonthCalendar(selection: CalendarSelection): ReactElement {
+  const { dates } = useDictionary();
+  const today = useAppState((state) => state.today);
+  const focusDay = selection.selectedDay ?? selection.range?.startDay ?? today;
+  const [view, setView] = useState({ focusDay, monthIndex: toMonthIndex(focusDay) });
+  const [isChoosingYear, setIsChoosingYear] = useState(false);
+  // A preset can select a day in another month.
+  if (view.focusDay !== focusDay) setView({ focusDay, monthIndex: toMonthIndex(focusDay) });
+
+  const { monthIndex } = view;
+  const firstDay = getFirstDayOfMonth(clampMonthIndex(monthIndex));
+  const monthTitle = dates.formatMonthAndYear(firstDay);
+  const step = isChoosingYear ? YEARS_PER_PAGE * MONTHS_PER_YEAR : 1;
+  const showMonth = (nextIndex: number): void => setView({ focusDay, monthIndex: clampMonthIndex(nextIndex) });
+
+  function selectYear(nextIndex: number): void {
+    showMonth(nextIndex);
+    setIsChoosingYear(false);
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={isChoosingYear ? dates.previousYears : dates.previousMonth}
+          onPress={() => showMonth(monthIndex - step)}
+        />
+        <Touchable
+          aria-label={dates.chooseYear(monthTitle)}
+          aria-expanded={isChoosingYear}
+          aria-live="polite"
+          onPress={() => setIsChoosingYear(!isChoosingYear)}
+          style={styles.title}
+        >
+          <AppText variant="cardTitle">{monthTitle}</AppText>
+          <Icon name={isChoosingYear ? 'arrow-drop-up' : 'arrow-drop-down'} />
+        </Touchable>
+        <IconButton
+          icon="chevron-right"
+          label={isChoosingYear ? dates.nextYears : dates.nextMonth}
+          onPress={() => showMonth(monthIndex + step)}
+        />
+      </View>
+      <View style={styles.grid}>
+        <CalendarSelectionContext value={selection}>
+          {isChoosingYear ? (
+            <YearGrid monthIndex={monthIndex} onSelect={selectYear} />
+          ) : (
+            <MonthGrid firstDay={firstDay} />
+          )}
+        </CalendarSelectionContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the dialog's padding, so seven days keep their full touch width in a 320-point window.
+  calendar: { flexGrow: 1, marginHorizontal: -(SPACING.md + SPACING.xxs) },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  grid: { minHeight: GRID_HEIGHT },
+});
