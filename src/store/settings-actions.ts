@@ -9,6 +9,7 @@ export interface SettingsActions {
   toggleLanguage(): Promise<Commit | null>;
   toggleTaskExpanded(taskId: string): Promise<Commit | null>;
   setTasksExpanded(taskIds: readonly string[], isExpanded: boolean): Promise<Commit | null>;
+  setChartRowsCollapsed(rowIds: readonly string[], isCollapsed: boolean): void;
 }
 
 export function createSettingsActions(context: StoreContext): SettingsActions {
@@ -26,5 +27,13 @@ export function createSettingsActions(context: StoreContext): SettingsActions {
       ),
     setTasksExpanded: (taskIds, isExpanded) =>
       commitSettings((settings) => (isExpanded ? expandTasks : collapseTasks)(settings, taskIds)),
+    setChartRowsCollapsed(rowIds, isCollapsed) {
+      const collapsedChartRowIds = new Set(context.store.getState().collapsedChartRowIds);
+      for (const rowId of rowIds) {
+        if (isCollapsed) collapsedChartRowIds.add(rowId);
+        else collapsedChartRowIds.delete(rowId);
+      }
+      context.store.setState({ collapsedChartRowIds });
+    },
   };
 }

@@ -13,6 +13,11 @@ export function mixColors(from: HexColor, to: HexColor, ratio: number): HexColor
   return `#${channels.map(toHexByte).join('')}`;
 }
 
+/** Returns the opaque color that a #RRGGBBAA `color` has on `background`. */
+export function flattenColor(color: HexColor, background: HexColor): HexColor {
+  return mixColors(background, color, readChannel(color, 7) / 255);
+}
+
 function readChannel(color: HexColor, offset: number): number {
   return parseInt(color.slice(offset, offset + 2), 16);
 }

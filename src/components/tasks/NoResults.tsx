@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useDictionary } from '@/hooks/use-app-store';
+import { useProjectView } from '@/hooks/use-project-view';
+
+export function NoResults(): ReactElement {
+  const strings = useDictionary();
+  const { clearFilter } = useProjectView();
+  return (
+    <EmptyState icon="search" title={strings.tasks.noResultsTitle} message={strings.tasks.noResultsMessage}>
+      <Button label={strings.tasks.clearFilter} variant="primary" onPress={clearFilter} />
+    </EmptyState>
+  );
+}

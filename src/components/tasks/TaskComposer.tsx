@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import type { TaskPosition } from '@/domain/date-presets';
+import { NO_DATES, type TaskDates } from '@/domain/dates';
+import { MAX_TASK_TITLE_LENGTH } from '@/domain/limits';
+import { findFieldErrors, taskFieldsSchema } from '@/domain/schemas';
+import { DEFAULT_TASK_FIELDS } from '@/domain/task-rules';
+import { normalizeLine } from '@/domain/text';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useAppState, useAppStore, useDictionary } from '@/hooks/use-app-store';
+import { useSingleFlight } from '@/hooks/use-single-flight';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useConfirmLeave, useScreenRemovalGuard } from '@/hooks/use-unsaved-changes';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { ComposerDates } from './ComposerDates';
+import { translateTaskErrors } from './field-errors';
+
+const MAX_WIDTH = 680;
+
+interface TaskComposerProps {
+  target: TaskPosition;
+  onAdded?: (taskId: string) => void;
+  onClose: () => void;
+}
+
+/** Adds tasks one after another: it stays open and focused after each. */
+export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): ReactElement {
+  const strings = useDictionary();
+  const styles = useStyles();
+  const { actions, services } = useAppStore();
+  const confirmLeave = useConfirmLeave();
+  const parentTitle = useAppState((state) => target.parentId && state.records.tasks.get(target.parentId)?.title);
+  const inputRef = useRef<TextInput>(null);
+  const [title, setTitle] = useState('');
+  const [dates, setDates] = useState(NO_DATES);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const fields = { ...DEFAULT_TASK_FIELDS, ...dates, title: normalizeLine(title) };
+  const errors = findFieldErrors(taskFieldsSchema, fields);
+  const errorMessages = translateTaskErrors(isSubmitted ? errors : null, strings);
+
+  function reset(): void {
+    inputRef.current?.clear();
+    setTitle('');
+    setDates(NO_DATES);
+    setIsSubmitted(false);
+  }
+
+  async function save(): Promise<boolean> {
+    if (errors) {
+      setIsSubmitted(true);
+      services.haptics.play('error');
+      return false;
+    }
+    const task = await actions.addTask({ projectId: target.projectId, parentId: target.parentId, ...fields });
+    if (!task) return false;
+    reset();
+    onAdded?.(task.id);
+    return true;
+  }
+
+  const add = useSingleFlight(async () => {
+    inputRef.current?.focus();
+    if (fields.title !== '') await save();
+  });
+  const draft = { hasUnsavedChanges: fields.title !== '', save };
+  const close = (): void => confirmLeave(draft, onClose);
+  useAndroidBack(close, useIsFocused());
+  useScreenRemovalGuard(draft, reset);
+
+  useEffect(() => {
+    inputRef.current?.focus();
+  }, [target]);
+
+  function changeDates(nextDates: TaskDates): void {
+    setDates(nextDates);
+    inputRef.current?.focus();
+  }
+
+  const heading = parentTitle ? strings.tasks.newSubtaskOf(parentTitle) : strings.tasks.newTask;
+  return (
+    <View role="form" aria-label={heading} style={styles.composer}>
+      <View style={styles.header}>
+        <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.heading}>
+          {heading}
+        </AppText>
+        <IconButton icon="close" label={strings.common.close} onPress={close} />
+      </View>
+      <TextField
+        ref={inputRef}
+        appearance="unlabeled"
+        label={strings.tasks.newTaskTitle}
+        placeholder={strings.tasks.titlePlaceholder}
+        text={title}
+        onChangeText={setTitle}
+        maxCharacterCount={MAX_TASK_TITLE_LENGTH}
+        error={errorMessages.title}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={add}
+      />
+      <View style={styles.footer}>
+        <ComposerDates target={target} dates={dates} onChange={changeDates} />
+        <Button label={strings.common.add} variant="primary" disabled={fields.title === ''} onPress={add} />
+      </View>
+      {errorMessages.dates !== undefined && <FieldError message={errorMessages.dates} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  composer: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.elevated,
+    boxShadow: shadows.popover,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  heading: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
+}));

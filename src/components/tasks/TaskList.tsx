@@ -1,0 +1,91 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FlatList, ListRenderItemInfo } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { flattenTree, type TaskNode } from '@/domain/task-tree';
+import { useAppState } from '@/hooks/use-app-store';
+import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
+import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
+import { useProjectView } from '@/hooks/use-project-view';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { DURATION, SPACING } from '@/theme/metrics';
+
+import { createItemLayoutGetter, getRowLayout, GROUP_GAP, PARENT_ROW_HEIGHT, SUBTASK_ROW_HEIGHT } from './row-layout';
+import { TaskListRow } from './TaskListRow';
+import { useRowReordering } from './use-row-reordering';
+
+/** The pan starts just after the row's long press, so that it never competes with scrolling or the back swipe. */
+const PAN_DELAY_MS = DURATION.longPress + 20;
+const MIN_HEADER_HEIGHT = 120;
+
+function isLastInGroup(rows: readonly TaskNode[], index: number): boolean {
+  return !rows[index + 1]?.task.parentId;
+}
+
+function getRowKey(node: TaskNode): string {
+  return node.task.id;
+}
+
+export function TaskList(): ReactElement {
+  const { visibleTree, isFiltered, revealRequest } = useProjectView();
+  const expandedTaskIds = useAppState((state) => state.settings.expandedTaskIds);
+  const { isCompact, height, rowScale } = useWindowLayout();
+  const paddingBottom = useContentBottomInset();
+  const [paddingLeft, paddingRight] = isCompact ? [SPACING.md, SPACING.md] : [SPACING.xl, SPACING.lg];
+  const layout = getRowLayout(useProjectPaneWidth() - paddingLeft - paddingRight, rowScale);
+  const { draggedTaskId, pendingTree, dropCount, handleDragStart, handleDragEnd, handleDrop } = useRowReordering();
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS).withTestId('task-list-pan'));
+  const listRef = useRef<FlatList<TaskNode>>(null);
+
+  const expandedIds = new Set(expandedTaskIds);
+  const rows = flattenTree(pendingTree ?? visibleTree, (parent) => isFiltered || expandedIds.has(parent.task.id));
+  const getItemLayout = createItemLayoutGetter(
+    rows.map(
+      ({ task }, index) =>
+        (task.parentId ? SUBTASK_ROW_HEIGHT : PARENT_ROW_HEIGHT) * rowScale +
+        (isLastInGroup(rows, index) ? GROUP_GAP : 0),
+    ),
+  );
+
+  const scrollToTask = useEffectEvent((taskId: string) => {
+    const index = rows.findIndex((node) => node.task.id === taskId);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 1, viewOffset: -paddingBottom });
+  });
+  useEffect(() => {
+    if (revealRequest) scrollToTask(revealRequest.taskId);
+  }, [revealRequest]);
+
+  function renderRow({ item: node, index }: ListRenderItemInfo<TaskNode>): ReactElement {
+    const isFollowing = draggedTaskId !== null && node.task.parentId === draggedTaskId;
+    return (
+      <TaskListRow
+        node={node}
+        layout={layout}
+        isLastInGroup={isLastInGroup(rows, index)}
+        isFiltered={isFiltered}
+        dragRole={node.task.id === draggedTaskId ? 'lifted' : isFollowing ? 'following' : null}
+        onDragStart={handleDragStart}
+      />
+    );
+  }
+
+  return (
+    <ReorderableList
+      ref={listRef}
+      testID="task-list"
+      data={rows}
+      extraData={dropCount}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      getItemLayout={getItemLayout}
+      initialNumToRender={Math.ceil((height - MIN_HEADER_HEIGHT) / PARENT_ROW_HEIGHT)}
+      windowSize={5}
+      panGesture={panGesture}
+      onDragEnd={handleDragEnd}
+      onReorder={(event) => handleDrop(rows, event)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingLeft, paddingRight, paddingBottom }}
+    />
+  );
+}

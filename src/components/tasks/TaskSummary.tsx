@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { getTaskAttachments } from '@/domain/records';
+import { countOverdueDays, type TaskNode } from '@/domain/task-tree';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useOpenTask } from '@/hooks/use-task-detail';
+import { ICON_SIZE, SPACING } from '@/theme/metrics';
+
+import type { RowLayout } from './row-layout';
+
+interface TaskSummaryProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+  node: TaskNode;
+  layout: RowLayout;
+  isBold?: boolean;
+  /** Shown above the title, where the surrounding rows do not tell the task's project and parent. */
+  path?: string;
+}
+
+/** The main part of every task row: title, dates and marks. A tap opens the task. */
+export function TaskSummary({
+  node,
+  layout,
+  isBold = false,
+  path,
+  style,
+  ...touchableProps
+}: TaskSummaryProps): ReactElement {
+  const strings = useDictionary();
+  const openTask = useOpenTask();
+  const { task, range, subtaskProgress } = node;
+  const overdueDayCount = useAppState((state) => countOverdueDays(node, state.today));
+  const attachmentCount = useAppState((state) => getTaskAttachments(state.records, task.id).length);
+
+  const hasMemo = task.memo.trim() !== '';
+  const progressText = subtaskProgress && `${subtaskProgress.completedCount}/${subtaskProgress.leafCount}`;
+  const dateText = range ? strings.dates.formatRange(range) : strings.common.noDates;
+  const overdueText = overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount);
+  const labelParts = [
+    task.title,
+    path,
+    subtaskProgress && strings.projects.completedCount(subtaskProgress.completedCount, subtaskProgress.leafCount),
+    dateText,
+    overdueText,
+    hasMemo && strings.tasks.hasMemo,
+    attachmentCount > 0 && strings.tasks.attachmentCount(attachmentCount),
+  ];
+  const progress = progressText && (
+    <AppText variant="strongCaption" color="secondaryText" isScaleLimited>
+      {progressText}
+    </AppText>
+  );
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => openTask(task.id)}
+      style={[styles.summary, style]}
+      {...touchableProps}
+    >
+      <View style={styles.lines}>
+        {path !== undefined && (
+          <AppText variant="micro" color="secondaryText" numberOfLines={1}>
+            {path}
+          </AppText>
+        )}
+        <AppText
+          variant={isBold ? 'strongBody' : 'body'}
+          color={node.status === 'completed' && !isBold ? 'secondaryText' : 'text'}
+          isScaleLimited
+          numberOfLines={1}
+        >
+          {task.title}
+        </AppText>
+        <View style={styles.details}>
+          {!layout.isWide && progress}
+          {overdueText && !layout.isWide && <Icon name="error" size={ICON_SIZE.sm} color="danger" />}
+          <AppText
+            variant={overdueText ? 'strongCaption' : 'caption'}
+            color={overdueText ? 'danger' : 'secondaryText'}
+            isScaleLimited
+            numberOfLines={1}
+            style={styles.dates}
+          >
+            {overdueText && layout.isWide ? `${dateText} · ${overdueText}` : dateText}
+          </AppText>
+          {hasMemo && <Icon name="notes" size={ICON_SIZE.sm} />}
+          {attachmentCount > 0 && <Icon name="attach-file" size={ICON_SIZE.sm} />}
+        </View>
+      </View>
+      {layout.isWide && progress}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lines: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  dates: { flexShrink: 1 },
+});

@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
+
+/** The bottom safe-area inset, or 0 while the keyboard covers that area. */
+export function useBottomSafeInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useIsKeyboardVisible() ? 0 : bottom;
+}
