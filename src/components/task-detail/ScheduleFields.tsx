@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateDialog } from '@/components/dates/DateDialog';
+import { DATE_FIELDS, type DateField, formatDateField } from '@/components/dates/DateFieldTabs';
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import type { IconName } from '@/components/ui/Icon';
+import { PropertyGroup, PropertyRow } from '@/components/ui/PropertyRows';
+import { getDayAfterPreviousSibling } from '@/domain/date-presets';
+import { countDays, type TaskDates, toDayRange, toIsoDate } from '@/domain/dates';
+import type { TaskNode } from '@/domain/task-tree';
+import { useAppStore, useDictionary } from '@/hooks/use-app-store';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { SPACING } from '@/theme/metrics';
+
+const FIELD_ICONS: Record<DateField, IconName> = { startDate: 'calendar-today', endDate: 'flag' };
+
+interface ScheduleFieldsProps {
+  node: TaskNode;
+  draftDates: TaskDates;
+  error?: string;
+  onChange: (dates: TaskDates) => void;
+}
+
+export function ScheduleFields({ node, draftDates, error, onChange }: ScheduleFieldsProps): ReactElement {
+  const strings = useDictionary();
+  const { store } = useAppStore();
+  const openOverlay = useOpenOverlay();
+  const derivedRange = node.hasDerivedRange ? node.range : null;
+  const dates = derivedRange
+    ? { startDate: toIsoDate(derivedRange.startDay), endDate: toIsoDate(derivedRange.endDay) }
+    : draftDates;
+  const range = toDayRange(dates);
+  const notes = [
+    range && countDays(range) > 0 && strings.dates.dayCount(countDays(range)),
+    derivedRange && strings.tasks.derivedDatesNote,
+  ].filter(Boolean);
+
+  function editDates(initialField: DateField): void {
+    const followingDay = getDayAfterPreviousSibling(store.getState().records, node.task);
+    openOverlay(DateDialog, { initialDates: dates, initialField, followingDay, onDone: onChange });
+  }
+
+  return (
+    <View style={styles.section}>
+      <PropertyGroup isInvalid={error !== undefined}>
+        {DATE_FIELDS.map((field) => (
+          <PropertyRow
+            key={field}
+            icon={FIELD_ICONS[field]}
+            label={strings.dates[field]}
+            value={formatDateField(dates[field], strings)}
+            onPress={derivedRange ? undefined : () => editDates(field)}
+          />
+        ))}
+      </PropertyGroup>
+      {error !== undefined && <FieldError message={error} />}
+      {notes.length > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs + SPACING.xxs },
+});
