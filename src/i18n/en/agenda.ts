@@ -1,1 +1,7 @@
-export const agenda = {};
+export const agenda = {
+  tab: 'Agenda',
+  timelineTab: 'Timeline',
+  sections: { overdue: 'Overdue', today: 'Today', upcoming: 'Next 7 days' },
+  emptyTitle: 'Nothing planned for the next 7 days',
+  emptyMessage: 'Tasks from all your projects appear here when their dates come near.',
+};

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Counter, CounterRow } from '@/components/ui/Counter';
+import { countUnfinishedItems, listAgendaItems } from '@/domain/agenda';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatNumber } from '@/i18n/numbers';
+
+export function HomeCounters({ onOpenAgenda }: { onOpenAgenda: () => void }): ReactElement {
+  const strings = useDictionary();
+  const isLarge = !useWindowLayout().isCompact;
+  const projectCount = useAppState((state) => state.records.projects.size);
+  const trees = useAppState((state) => state.records.treesByProjectId);
+  const today = useAppState((state) => state.today);
+  const counts = countUnfinishedItems(listAgendaItems(trees, today));
+  return (
+    <CounterRow>
+      <Counter
+        value={formatNumber(projectCount)}
+        label={strings.projects.counterLabel(projectCount)}
+        isLarge={isLarge}
+      />
+      <Counter
+        value={formatNumber(counts.today)}
+        label={strings.common.today}
+        isLarge={isLarge}
+        onPress={onOpenAgenda}
+      />
+      <Counter
+        value={formatNumber(counts.overdue)}
+        label={strings.common.overdue}
+        isLarge={isLarge}
+        isAlert={counts.overdue > 0}
+        onPress={onOpenAgenda}
+      />
+    </CounterRow>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Counter, CounterRow } from '@/components/ui/Counter';
+import { countOverdueTasks, summarizeProject } from '@/domain/project-summary';
+import { getProgressPercent } from '@/domain/status';
+import type { TaskTree } from '@/domain/task-tree';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { formatNumber } from '@/i18n/numbers';
+
+export function ProjectCounters({ tree }: { tree: TaskTree }): ReactElement {
+  const strings = useDictionary();
+  const today = useAppState((state) => state.today);
+  const summary = summarizeProject(tree);
+  const overdueCount = countOverdueTasks(tree, today);
+  return (
+    <CounterRow>
+      <Counter
+        value={`${getProgressPercent(summary)}%`}
+        label={
+          summary.leafCount > 0
+            ? strings.projects.completedCount(summary.completedCount, summary.leafCount)
+            : strings.projects.noTasks
+        }
+      />
+      <Counter value={formatNumber(summary.inProgressCount)} label={strings.statuses.inProgress} />
+      <Counter value={formatNumber(overdueCount)} label={strings.common.overdue} isAlert={overdueCount > 0} />
+    </CounterRow>
+  );
+}

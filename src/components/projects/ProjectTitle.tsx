@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { type ProjectSummary } from '@/domain/project-summary';
+import { getProgressPercent } from '@/domain/status';
+import { useDictionary } from '@/hooks/use-app-store';
+import { SPACING } from '@/theme/metrics';
+
+interface ProjectTitleProps {
+  name: string;
+  isLarge: boolean;
+  /** If set, the progress and the date range follow the name. */
+  summary?: ProjectSummary;
+}
+
+export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): ReactElement {
+  const strings = useDictionary();
+  return (
+    <View style={styles.row}>
+      <AppText
+        role="heading"
+        aria-level={1}
+        variant={isLarge ? 'pageTitle' : 'dialogTitle'}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+      {summary && (
+        <AppText variant="caption" color="secondaryText" isScaleLimited numberOfLines={1}>
+          {`${getProgressPercent(summary)}% · ${summary.range ? strings.dates.formatRange(summary.range) : strings.common.noDates}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  name: { flexShrink: 1 },
+});
