@@ -4,6 +4,7 @@ import Pdf from 'react-native-pdf';
 
 import type { PdfViewerProps } from '@/services/pdf-viewer';
 
+/** iOS refits the page after a rotation only if a scale prop differs from its default, which is 3 for this one. */
 const MAX_SCALE = 4;
 /** The library's errors have no code. Both platforms send this text, unlocalized. */
 const LOCKED_MESSAGE = 'Password required';
