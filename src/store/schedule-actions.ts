@@ -40,15 +40,21 @@ export function createScheduleActions(context: StoreContext): ScheduleActions {
   }
 
   return {
-    moveTaskDates: (taskId, dayCount) =>
-      commitWithUndo(
+    async moveTaskDates(taskId, dayCount) {
+      const commit = await commitWithUndo(
         context,
         ({ records }) => moveTaskDates(records, taskId, dayCount),
-        (commit) => ({
+        (moveCommit) => ({
           message: (strings) => strings.shift.taskMoved(dayCount),
-          extraActions: createShiftLaterActions(commit, taskId, 'startDay'),
+          extraActions: createShiftLaterActions(moveCommit, taskId, 'startDay'),
         }),
-      ),
+      );
+      // The bar of a parent whose dated subtasks are all Completed returns, which needs an explanation.
+      if (commit && dayCount !== 0 && countChangedTasks(commit) === 0) {
+        context.store.setState({ toast: { message: (strings) => strings.shift.completedSubtasksStay } });
+      }
+      return commit;
+    },
     setTaskRange: (taskId, range) =>
       commitWithUndo(
         context,

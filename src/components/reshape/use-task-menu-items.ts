@@ -22,7 +22,7 @@ export function useTaskMenuItems(): (taskId: string) => MenuItem[] {
     if (node.range !== null) {
       items.push({
         label: strings.shift.title,
-        icon: 'sync-alt',
+        icon: 'update',
         onPress: () => openOverlay(ShiftDialog, { projectId, taskId }),
       });
     }

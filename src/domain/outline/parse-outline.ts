@@ -26,6 +26,7 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Zero-width spaces, direction marks, the byte order mark and control characters other than whitespace. */
 const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u200B\u200E\u200F\u2060\uFEFF]/g;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
+const CODE_FENCES = /^```\w*$/gm;
 const EMPTY_OUTLINE: Outline = { entries: [], errors: [], warnings: [] };
 
 function validateEntry({ lineNumber, fields }: OutlineEntry): OutlineError[] {
@@ -48,7 +49,11 @@ function listParentsWithDerivedStatus(entries: readonly OutlineEntry[]): Outline
 /** Reads a note or spreadsheet rows. It never throws: whatever it cannot read is in `errors` or `warnings`. */
 export function parseOutline(text: string): ParsedOutline {
   if (countCharacters(text) > MAX_OUTLINE_LENGTH) return { ...EMPTY_OUTLINE, exceededLimit: 'length' };
-  const lines = text.replace(INVISIBLE_CHARACTERS, '').replace(NO_BREAK_SPACES, ' ').split(LINE_BREAK);
+  const lines = text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(NO_BREAK_SPACES, ' ')
+    .replace(CODE_FENCES, '')
+    .split(LINE_BREAK);
   const filledLineCount = lines.filter((line) => line.trim() !== '').length;
   if (filledLineCount > MAX_OUTLINE_LINE_COUNT) return { ...EMPTY_OUTLINE, exceededLimit: 'lineCount' };
 

@@ -7,7 +7,7 @@ import { createWarnings, listLineNumbers, type Outline, type OutlineEntry } from
 
 type NestedLine = NoteLine & { depth: number };
 
-const HORIZONTAL_RULE = /^[-=*_~`―─━ ]+$/;
+const HORIZONTAL_RULE = /^[-=*_~―─━ ]+$/;
 
 /** One space is a level only if that is how the note usually indents. */
 function getIndentStep(lines: readonly NoteLine[]): number {

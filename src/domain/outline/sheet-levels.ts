@@ -1,5 +1,6 @@
 import type { TaskFields } from '@/domain/schemas';
 import { DEFAULT_TASK_FIELDS } from '@/domain/task-rules';
+import { foldText } from '@/domain/text';
 
 import { assignDepths, measureIndent, MIN_INDENT_STEP } from './nesting';
 import { splitNumber } from './note-markers';
@@ -69,12 +70,13 @@ function nestTitleColumns(rows: readonly TaskRow[]): OutlineEntry[] {
   let group: TaskGroup | undefined;
 
   function openGroup(parent: OutlineEntry, isOwnRow: boolean): TaskGroup {
-    const knownGroup = groupsByTitle.get(parent.fields.title);
+    const titleKey = foldText(parent.fields.title);
+    const knownGroup = groupsByTitle.get(titleKey);
     if (knownGroup && !isOwnRow) return knownGroup;
     if (knownGroup && !knownGroup.hasOwnRow) return Object.assign(knownGroup, { parent, hasOwnRow: true });
     const newGroup = { parent, subtasks: [], hasOwnRow: isOwnRow };
     groups.push(newGroup);
-    groupsByTitle.set(parent.fields.title, newGroup);
+    groupsByTitle.set(titleKey, newGroup);
     return newGroup;
   }
 

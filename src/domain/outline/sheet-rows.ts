@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { normalizeLine } from '@/domain/text';
 
-import { isDateText } from './date-text';
+import { isDateText, parseDateText } from './date-text';
 import { parseColumnName, parseStatusText } from './keywords';
 import { startsWithListMarker } from './note-markers';
 import type { OutlineError } from './outline-types';
@@ -19,7 +19,7 @@ export interface SheetRow {
 /** The header is searched for among this many rows that are not empty. */
 export const MAX_HEADER_ROW_COUNT = 20;
 
-/** CSV files and Markdown tables. These also occur in titles, so they separate cells only under a header row. */
+/** CSV files and Markdown tables. These also occur in titles, so they need more evidence than a tab. */
 const OTHER_DELIMITERS = [',', ';', '|'];
 /** Google Sheets copies a cell such as `"Big" launch` without quoting it. */
 const CELL_WITH_LEADING_QUOTATION = /(^|\t)("[^"\t\n]+" *[^"\s,;|][^\t\n]*)/gm;
@@ -32,23 +32,30 @@ export function getCell(row: SheetRow, column: number | undefined): string {
 
 /** Counts the distinct kinds of column that `cells` names. A row with a date is never a header. */
 export function countColumnNames(cells: readonly string[]): number {
-  return cells.some(isDateText) ? 0 : new Set(cells.flatMap((cell) => parseColumnName(cell) ?? [])).size;
+  const filledCells = cells.filter(Boolean);
+  return filledCells.some(isDateText) ? 0 : new Set(filledCells.flatMap((cell) => parseColumnName(cell) ?? [])).size;
 }
 
 /** A list item with a tab in it, as Word pastes them, is a row only if a date or status follows. */
 function isTabSeparatedRow(line: string): boolean {
-  const [, ...otherCells] = line.trim().split('\t').map(normalizeLine);
+  const [, ...otherCells] = line.trim().split(/\t+/).map(normalizeLine);
   if (!startsWithListMarker(line)) return otherCells.length > 0;
   return otherCells.some((cell) => isDateText(cell) || parseStatusText(cell) !== undefined);
 }
 
+/** True if one of `lines` is a header, or if each has at least three cells and one of those is a date. */
+function isTableWithDelimiter(lines: readonly string[], delimiter: string): boolean {
+  const rows = lines.map((line) => line.replaceAll('"', '').split(delimiter));
+  if (rows.some((cells) => countColumnNames(cells) > 1)) return true;
+  return rows.every((cells) => cells.length > 2) && rows.flat().some((cell) => parseDateText(cell).date);
+}
+
 /** Returns null if the text is a note. */
 export function detectDelimiter(lines: readonly string[]): string | null {
-  if (lines.some(isTabSeparatedRow)) return '\t';
-  const firstLines = lines.filter((line) => line.trim() !== '').slice(0, MAX_HEADER_ROW_COUNT);
-  const hasHeader = (delimiter: string): boolean =>
-    firstLines.some((line) => countColumnNames(line.replaceAll('"', '').split(delimiter)) > 1);
-  return OTHER_DELIMITERS.find(hasHeader) ?? null;
+  const filledLines = lines.filter((line) => line.trim() !== '');
+  if (filledLines.some(isTabSeparatedRow)) return '\t';
+  const firstLines = filledLines.slice(0, MAX_HEADER_ROW_COUNT);
+  return OTHER_DELIMITERS.find((delimiter) => isTableWithDelimiter(firstLines, delimiter)) ?? null;
 }
 
 function quoteCell(_match: string, separator: string, cell: string): string {

@@ -27,6 +27,7 @@ export const shift = {
   apply: 'Apply',
   tasksShifted: (count: number, dayCount: number) => `${formatCount(count, 'task')} moved ${formatOffset(dayCount)}`,
   taskMoved: formatOffset,
+  completedSubtasksStay: 'Completed subtasks keep their dates',
   datesChanged: 'Dates changed',
   shiftLaterTasks: 'Shift later tasks',
 };

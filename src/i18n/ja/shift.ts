@@ -28,6 +28,7 @@ export const shift: typeof en.shift = {
   apply: '適用',
   tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}しました`,
   taskMoved: formatOffset,
+  completedSubtasksStay: '完了したサブタスクは移動しません',
   datesChanged: '日付を変更',
   shiftLaterTasks: '後続もずらす',
 };

@@ -1,0 +1,88 @@
+import { parseOutline } from '@/domain/outline/parse-outline';
+
+import { parseTasks, parseTitles } from '../../support/outline';
+
+test.each([
+  ['tabs', 'Design\n\tMeasure\n\tSketch\nBuild'],
+  ['spaces', 'Design\n    Measure\n    Sketch\nBuild'],
+  ['single spaces', 'Design\n Measure\n Sketch\nBuild'],
+  ['full-width spaces', 'Design\n　Measure\n　Sketch\nBuild'],
+  ['no-break spaces', 'Design\n\u00A0\u00A0Measure\n\u00A0\u00A0Sketch\nBuild'],
+  ['a common indentation', '    Design\n      Measure\n      Sketch\n    Build'],
+  ['nested bullets', '- Design\n  * Measure\n  • Sketch\n・Build'],
+  ['plain lines over bullets', 'Design\n・Measure\n・Sketch\nBuild'],
+  ['section marks', '■Design\nMeasure\nSketch\n■Build'],
+  ['numbering', '1. Design\n1.1 Measure\n1.2. Sketch\n2. Build'],
+  ['numbering without periods', '1 Design\n1.1 Measure\n1.2 Sketch\n2 Build'],
+  ['full-width numbering', '１．Design\n１－１　Measure\n１－２　Sketch\n２．Build'],
+  ['numbers over bullets', '1) Design\n- Measure\n- Sketch\n2) Build'],
+  ['a list from Word', '1.\tDesign\na.\tMeasure\nb.\tSketch\n2.\tBuild'],
+  ['Markdown headings', '## Design\n- Measure\n- Sketch\n## Build'],
+  ['a code fence', '```text\nDesign\n  Measure\n  Sketch\nBuild\n```'],
+  ['CRLF, empty lines and stray spaces', '\uFEFF\r\nDesign  \r\n\r\n\tMeasure\t\r\n\t Sketch\r\n - \r\n Build\r\n'],
+])('levels are read from %s', (_name, text) => {
+  expect(parseTitles(text)).toEqual(['Design', '> Measure', '> Sketch', 'Build']);
+  expect(parseOutline(text).warnings).toEqual([]);
+});
+
+test.each([
+  '3 coats of paint',
+  '1.5 hours of sanding',
+  '2-3 quotes',
+  '-5°C test',
+  '*Urgent* call',
+  '#12 screws',
+  'A, B, C',
+])('the title %j is kept as typed', (title) => {
+  expect(parseTitles(`1. Paint\n    ${title}`)).toEqual(['Paint', `> ${title}`]);
+});
+
+test('a checked box means Completed', () => {
+  expect(parseTasks('- [x] Measure\n- [ ] Sketch\n- [X] Order')).toEqual([
+    ['Measure', null, null, 'completed'],
+    ['Sketch', null, null, 'notStarted'],
+    ['Order', null, null, 'completed'],
+  ]);
+});
+
+test('deeper levels become subtasks, with a warning', () => {
+  const text = 'Design\n\tMeasure\n\t\tNorth wall';
+  expect(parseTitles(text)).toEqual(['Design', '> Measure', '> North wall']);
+  expect(parseOutline(text).warnings).toEqual([{ code: 'flattenedLines', subjects: [3] }]);
+});
+
+test.each([
+  ['a heading above two levels', '# Kitchen\n## Design\n- Measure\n## Build'],
+  ['a plain line above two levels', 'Kitchen\n- Design\n  - Measure\n- Build'],
+  ['a column name', 'Task name\nDesign\n  Measure\nBuild'],
+  ['a horizontal rule', '---\nDesign\n  Measure\nBuild'],
+])('%s is left out, with a warning', (_name, text) => {
+  expect(parseTitles(text)).toEqual(['Design', '> Measure', 'Build']);
+  expect(parseOutline(text).warnings).toEqual([{ code: 'ignoredLines', subjects: [1] }]);
+});
+
+test('a date in a note stays in the title, with a warning', () => {
+  const text = 'Book the van Jun 1, 2026';
+  expect(parseTitles(text)).toEqual([text]);
+  expect(parseOutline(text).warnings).toEqual([{ code: 'datesInTitles', subjects: [1] }]);
+});
+
+test('a checked parent with unchecked subtasks has a warning', () => {
+  expect(parseOutline('[x] Design\n  Measure').warnings).toEqual([{ code: 'derivedStatuses', subjects: [1] }]);
+});
+
+test('a title is limited to 120 code points', () => {
+  const { errors } = parseOutline(`${'𠮷'.repeat(120)}\n\n${'a'.repeat(121)}`);
+  expect(errors).toMatchObject([{ code: 'titleTooLong', lineNumber: 3 }]);
+});
+
+test('2,000 lines are read, and empty lines do not count', () => {
+  expect(parseOutline('Task A\n\n'.repeat(2_000)).entries).toHaveLength(2_000);
+});
+
+test.each([
+  ['lineCount', 'a\n'.repeat(2_001)],
+  ['length', 'a'.repeat(500_001)],
+])('text past the %s limit is not read', (exceededLimit, text) => {
+  expect(parseOutline(text)).toMatchObject({ exceededLimit, entries: [] });
+});
