@@ -6,7 +6,7 @@ import { COMMANDS } from './model/commands';
 import { runSequence } from './model/run-sequence';
 import { stepSequences } from './model/steps';
 
-const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 150);
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 300);
 const SEQUENCE_SEED = Number(process.env.SEQUENCE_SEED ?? 1);
 const TIMEOUT_PER_SEQUENCE_MS = 2000;
 

@@ -29,7 +29,14 @@ async function loadState(context: StoreContext): Promise<void> {
   if (data.hasSchemaVersion && skipReasons.length === 0) await deleteUnreferencedFiles(services.fileStore, records);
 
   context.pageTables = data.pageTables;
-  store.setState({ loadStatus: 'ready', records, ...createSettingsState(settings), skippedCount: skipReasons.length });
+  // A toast's actions refer to the records that this load replaces.
+  store.setState({
+    loadStatus: 'ready',
+    records,
+    ...createSettingsState(settings),
+    skippedCount: skipReasons.length,
+    toast: null,
+  });
 }
 
 async function clearStorage(context: StoreContext): Promise<void> {
