@@ -1,3 +1,23 @@
 import type * as en from '@/i18n/en/gantt';
+import { formatNumber } from '@/i18n/numbers';
 
-export const gantt: typeof en.gantt = {};
+export const gantt: typeof en.gantt = {
+  scales: { day: '日', week: '週', fit: '全体' },
+  taskColumn: 'タスク',
+  projectColumn: 'プロジェクト',
+  emptyTitle: 'タスクに日付を設定すると、ここに表示されます。',
+  unscheduled: (count) => `日付未設定 · ${formatNumber(count)}`,
+  scheduleHint: '行を長押しして日付を設定',
+  subtaskOf: (parentTitle) => `「${parentTitle}」のサブタスク`,
+  joinDetails: (details) => details.join('、'),
+  holiday: (date, name) => `${date} ${name}`,
+  scrollToBar: (title, date) => `${date}、${title}までスクロール`,
+  draggedDates: (dates, dayCount) => `${dates} · ${dayCount < 0 ? '−' : '+'}${formatNumber(Math.abs(dayCount))}日`,
+  moveEarlier: '1日前へ移動',
+  moveLater: '1日後へ移動',
+  startEarlier: '開始日を1日早める',
+  startLater: '開始日を1日遅らせる',
+  endEarlier: '終了日を1日早める',
+  endLater: '終了日を1日遅らせる',
+  scheduleToday: '今日の日付を設定',
+};

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { getBarSpan, getCompletedWidth } from '@/domain/gantt/bar-layout';
+
+import type { ChartLayout } from './chart-layout';
+import { ChartBar } from './ChartBar';
+import type { PlacedBar } from './placed-bars';
+import type { RowHandlers } from './row-handlers';
+
+interface BarLayerProps extends RowHandlers {
+  bars: readonly PlacedBar[];
+  layout: ChartLayout;
+}
+
+/** Bars are clipped to the mounted days, because a view that spans years is costly to draw. */
+export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProps): ReactNode {
+  const { timeline, mountedDays, rowScale } = layout;
+  return bars.map(({ row, top, range, labelPlacement, isLifted }) => {
+    const span = getBarSpan(timeline, range, mountedDays);
+    if (!span) return null;
+    const completedRatio = row.progress ? row.progress.completedCount / row.progress.leafCount : 0;
+    return (
+      <ChartBar
+        key={row.id}
+        row={row}
+        top={top}
+        left={span.left}
+        width={span.width}
+        completedWidth={getCompletedWidth(timeline, range, span, completedRatio)}
+        rowScale={rowScale}
+        labelPlacement={labelPlacement}
+        isLifted={isLifted}
+        onOpenRow={onOpenRow}
+        onCommitDrag={onCommitDrag}
+      />
+    );
+  });
+}

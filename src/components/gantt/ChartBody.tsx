@@ -1,0 +1,168 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { isResizable } from '@/domain/gantt/drag';
+import type { IndexRange } from '@/domain/gantt/mounted-window';
+import type { ChartRow } from '@/domain/gantt/rows';
+
+import { BarLayer } from './BarLayer';
+import type { ChartLayout } from './chart-layout';
+import { ChartGrid } from './ChartGrid';
+import { DragLabel } from './DragLabel';
+import { EdgeLayer } from './EdgeLayer';
+import { LiftedBar } from './LiftedBar';
+import { placeBars } from './placed-bars';
+import { ResizeHandles } from './ResizeHandles';
+import type { RowHandlers } from './row-handlers';
+import { SectionTitleRow } from './SectionTitleRow';
+import { TimelineScrollView } from './TimelineScrollView';
+import { TitleRow } from './TitleRow';
+import type { BarDrag } from './use-bar-drag';
+import { useLiftGesture, usePinchGesture } from './use-chart-gestures';
+import type { RowScroll } from './use-row-scroll';
+import type { TimelineScroll } from './use-timeline-scroll';
+
+export interface ChartContentProps extends RowHandlers {
+  rows: readonly ChartRow[];
+  isRowExpanded: (rowId: string) => boolean;
+  /** Rows are memoized, so it must keep its identity between renders. */
+  onSetRowExpanded: (rowId: string, isExpanded: boolean) => void;
+  highlightedRowId?: string | null;
+  /** The height at the chart's bottom that something else can cover. The last row can scroll clear of it. */
+  bottomInset?: number;
+}
+
+interface ChartBodyProps extends ChartContentProps {
+  layout: ChartLayout;
+  mountedRange: IndexRange;
+  timelineScroll: TimelineScroll;
+  rowScroll: RowScroll;
+  barDrag: BarDrag;
+  onPinchStep: (isZoomingIn: boolean, focalX: number) => void;
+}
+
+/**
+ * The titles and the horizontal scroll view are siblings in one vertical scroll view, so the platform itself keeps
+ * titles and bars aligned. From back to front: titles, the scrolling timeline, and what stays fixed above it.
+ */
+export function ChartBody(props: ChartBodyProps): ReactElement {
+  const { rows, layout, mountedRange, timelineScroll, rowScroll, barDrag, highlightedRowId, bottomInset = 0 } = props;
+  const { isRowExpanded, onSetRowExpanded, onOpenRow, onCommitDrag, onPinchStep } = props;
+  const { timeline, titleWidth, viewportWidth, rowHeight, rowScale, mountedDays } = layout;
+  const { startIndex, endIndex } = mountedRange;
+  const { scrollRef: timelineRef, onScroll: onTimelineScroll, scrollX, offset, scrollToDay } = timelineScroll;
+  const { scrollRef: rowsRef, onScroll: onRowsScroll, scrollY } = rowScroll;
+  const { tracker, activeDrag, selectedRowId, clearSelection } = barDrag;
+
+  const mountedRows = rows.slice(startIndex, endIndex);
+  const liftGesture = useLiftGesture({
+    isEnabled: onCommitDrag !== undefined,
+    mountedRows,
+    firstMountedIndex: startIndex,
+    timeline,
+    titleWidth,
+    rowHeight,
+    scrollX,
+    scrollY,
+    tracker,
+  });
+  const pinchGesture = usePinchGesture(onPinchStep);
+
+  const placedRows = mountedRows.map((row, index) => ({ row, top: (startIndex + index) * rowHeight }));
+  const bars = placeBars(placedRows, layout, activeDrag);
+  const selectedBar = bars.find(({ row }) => row.id === selectedRowId);
+  const section = placedRows.find(({ row }) => row.kind === 'section');
+
+  return (
+    <GestureDetector gesture={Gesture.Race(liftGesture, pinchGesture)}>
+      <View collapsable={false} style={styles.body}>
+        <Animated.ScrollView
+          ref={rowsRef}
+          testID="gantt-rows"
+          onScroll={onRowsScroll}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { minHeight: rows.length * rowHeight + bottomInset }]}
+        >
+          {placedRows.map(
+            ({ row, top }) =>
+              row.kind === 'item' && (
+                <TitleRow
+                  key={row.id}
+                  row={row}
+                  top={top}
+                  height={rowHeight}
+                  titleWidth={titleWidth}
+                  isExpanded={isRowExpanded(row.id)}
+                  isHighlighted={row.id === highlightedRowId || row.id === selectedRowId}
+                  onSetExpanded={onSetRowExpanded}
+                  onOpenRow={onOpenRow}
+                  onCommitDrag={onCommitDrag}
+                />
+              ),
+          )}
+          <TimelineScrollView
+            key={timeline.width > viewportWidth ? `${timeline.originDay}:${timeline.width}` : 'fit'}
+            scrollRef={timelineRef}
+            onScroll={onTimelineScroll}
+            left={titleWidth}
+            contentWidth={timeline.width}
+            initialOffset={offset}
+          >
+            <ChartGrid
+              timeline={timeline}
+              startDay={mountedDays.startDay}
+              endDay={mountedDays.endDay}
+              top={startIndex * rowHeight}
+              height={(endIndex - startIndex) * rowHeight}
+              rowScale={rowScale}
+            />
+            {selectedRowId !== null && (
+              <Pressable
+                testID="gantt-deselect"
+                accessible={false}
+                tabIndex={-1}
+                onPress={clearSelection}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            <BarLayer bars={bars} layout={layout} onOpenRow={onOpenRow} onCommitDrag={onCommitDrag} />
+            {selectedBar && isResizable(selectedBar.row) && (
+              <ResizeHandles
+                rowId={selectedBar.row.id}
+                range={selectedBar.range}
+                top={selectedBar.top}
+                layout={layout}
+                isDragging={activeDrag !== null}
+                scrollX={scrollX}
+                tracker={tracker}
+                liftGesture={liftGesture}
+              />
+            )}
+            {activeDrag && <LiftedBar activeDrag={activeDrag} layout={layout} tracker={tracker} />}
+          </TimelineScrollView>
+          <EdgeLayer bars={bars} layout={layout} onScrollToDay={scrollToDay} />
+          {section?.row.kind === 'section' && (
+            <SectionTitleRow
+              rowId={section.row.id}
+              itemCount={section.row.itemCount}
+              top={section.top}
+              height={rowHeight}
+              titleWidth={titleWidth}
+              isExpanded={isRowExpanded(section.row.id)}
+              hasScheduleHint={onCommitDrag !== undefined}
+              onSetExpanded={onSetRowExpanded}
+            />
+          )}
+        </Animated.ScrollView>
+        {activeDrag && <DragLabel activeDrag={activeDrag} layout={layout} scrollOffset={offset} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: { flexGrow: 1 },
+});

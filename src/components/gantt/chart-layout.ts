@@ -1,0 +1,56 @@
+import type { DayRange } from '@/domain/dates';
+import type { ChartRow } from '@/domain/gantt/rows';
+import type { Timeline } from '@/domain/gantt/timeline';
+import { ICON_SIZE } from '@/theme/metrics';
+
+/** Heights are multiplied by the window's `rowScale`. */
+export const ROW_HEIGHT = 44;
+export const HEADER_HEIGHT = 68;
+export const BAR_HEIGHT = 28;
+
+const WIDE_TITLE_WIDTH = 240;
+const NARROW_TITLE_WIDTH = 120;
+const MIN_WIDE_CHART_WIDTH = 600;
+
+/** Distances from the title column's left edge, except for `end` and `chevronSize`. */
+interface TitleInsets {
+  chevron: number;
+  chevronSize: number;
+  title: number;
+  nestedTitle: number;
+  end: number;
+}
+
+const WIDE_TITLE_INSETS: TitleInsets = { chevron: 9, chevronSize: ICON_SIZE.lg, title: 34, nestedTitle: 44, end: 12 };
+const NARROW_TITLE_INSETS: TitleInsets = { chevron: 1, chevronSize: ICON_SIZE.md, title: 20, nestedTitle: 26, end: 4 };
+
+/** The sizes and the scroll position that the chart's layers share. */
+export interface ChartLayout {
+  timeline: Timeline;
+  titleWidth: number;
+  /** The width of the timeline's visible part. */
+  viewportWidth: number;
+  rowScale: number;
+  rowHeight: number;
+  visibleDays: DayRange;
+  /** The visible days and their overscan. */
+  mountedDays: DayRange;
+}
+
+/** A mounted row and its y in the scrollable content. */
+export interface PlacedRow {
+  row: ChartRow;
+  top: number;
+}
+
+export function getTitleWidth(chartWidth: number): number {
+  return chartWidth < MIN_WIDE_CHART_WIDTH ? NARROW_TITLE_WIDTH : WIDE_TITLE_WIDTH;
+}
+
+export function isNarrowTitleColumn(titleWidth: number): boolean {
+  return titleWidth === NARROW_TITLE_WIDTH;
+}
+
+export function getTitleInsets(titleWidth: number): TitleInsets {
+  return isNarrowTitleColumn(titleWidth) ? NARROW_TITLE_INSETS : WIDE_TITLE_INSETS;
+}

@@ -1,0 +1,88 @@
+import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { type Drag, findDrag, getDragTarget } from '@/domain/gantt/drag';
+import type { ChartRow } from '@/domain/gantt/rows';
+import type { Timeline } from '@/domain/gantt/timeline';
+import { DURATION, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+
+import type { DragTracker } from './use-drag-tracker';
+
+/** The factor by which the fingers must spread or close to step the scale. */
+const PINCH_STEP_FACTOR = 1.3;
+
+interface LiftGestureOptions {
+  isEnabled: boolean;
+  mountedRows: readonly ChartRow[];
+  firstMountedIndex: number;
+  timeline: Timeline;
+  titleWidth: number;
+  rowHeight: number;
+  scrollX: SharedValue<number>;
+  scrollY: SharedValue<number>;
+  tracker: DragTracker;
+}
+
+/**
+ * One long press for every bar, on the view around both scroll views. A finger that moves before the delay fails the
+ * pan, so a swipe scrolls. Once the pan is active, both platforms withhold the touch from the scroll views.
+ */
+export function useLiftGesture(options: LiftGestureOptions): PanGesture {
+  const { isEnabled, mountedRows, firstMountedIndex, timeline, titleWidth, rowHeight, scrollX, scrollY } = options;
+  const { startDrag, updateDrag, endDrag } = options.tracker;
+  const targets = mountedRows.map(getDragTarget);
+
+  const findDragAt = ({ x, y }: { x: number; y: number }): Drag | null => {
+    'worklet';
+    const target = targets[Math.floor((y + scrollY.get()) / rowHeight) - firstMountedIndex];
+    if (!target || x < titleWidth) return null;
+    return findDrag(target, timeline, x - titleWidth + scrollX.get(), TOUCH_TARGET_SIZE);
+  };
+
+  return Gesture.Pan()
+    .withTestId('gantt-lift')
+    .enabled(isEnabled)
+    .maxPointers(1)
+    .activateAfterLongPress(DURATION.longPress)
+    .onTouchesDown(({ changedTouches }, stateManager) => {
+      'worklet';
+      // Away from a bar, a finger that rests before it swipes must still scroll.
+      if (!changedTouches.some(findDragAt)) stateManager.fail();
+    })
+    .onStart((event) => {
+      'worklet';
+      const drag = findDragAt(event);
+      if (drag) startDrag(drag, event.x - titleWidth);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      updateDrag(translationX);
+    })
+    .onEnd((_, isDropped) => {
+      'worklet';
+      endDrag(isDropped);
+    });
+}
+
+/** Calls `onStep` at most once per pinch. `focalX` is relative to the view that has the gesture. */
+export function usePinchGesture(onStep: (isZoomingIn: boolean, focalX: number) => void): PinchGesture {
+  const hasStepped = useSharedValue(false);
+  return Gesture.Pinch()
+    .withTestId('gantt-pinch')
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      'worklet';
+      // On Android a scroll view would take the touch, and cancel the pinch, before the span has changed enough.
+      if (numberOfTouches === 2) stateManager.activate();
+    })
+    .onUpdate(({ scale, focalX }) => {
+      'worklet';
+      if (hasStepped.get() || (scale < PINCH_STEP_FACTOR && scale > 1 / PINCH_STEP_FACTOR)) return;
+      hasStepped.set(true);
+      scheduleOnRN(onStep, scale > 1, focalX);
+    })
+    .onFinalize(() => {
+      'worklet';
+      hasStepped.set(false);
+    });
+}

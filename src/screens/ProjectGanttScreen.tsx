@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartControls } from '@/components/gantt/ChartControls';
+import { NoDatesNotice } from '@/components/gantt/NoDatesNotice';
+import { ProjectChart } from '@/components/gantt/ProjectChart';
+import { useChartControls } from '@/components/gantt/use-chart-controls';
+import type { RevealRequest } from '@/components/gantt/use-row-reveal';
+import { ProjectHeader } from '@/components/projects/ProjectHeader';
+import { NoResults } from '@/components/tasks/NoResults';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { summarizeProject } from '@/domain/project-summary';
+import { useDictionary } from '@/hooks/use-app-store';
+import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
+import { useProjectView } from '@/hooks/use-project-view';
+import type { RootScreenProps } from '@/navigation/routes';
+import { SPACING } from '@/theme/metrics';
+
+const CHART_MARGIN = SPACING.md;
+
+function NoTasks(): ReactElement {
+  const strings = useDictionary();
+  const { openComposer } = useProjectView();
+  return (
+    <EmptyState icon="event" title={strings.gantt.emptyTitle}>
+      <Button label={strings.tasks.newTask} icon="add" variant="primary" onPress={openComposer} />
+    </EmptyState>
+  );
+}
+
+/** Leaves out a request that the List tab made before the chart first opened, so that it still opens at today. */
+function useChartRevealRequest(): RevealRequest | null {
+  const { revealRequest } = useProjectView();
+  const stack = useNavigation().getParent<RootScreenProps<'Project'>['navigation']>();
+  const [listRequest] = useState(() => {
+    const hasChartTarget = stack.getState().routes.some(({ params }) => params && 'chartTarget' in params);
+    return hasChartTarget ? null : revealRequest;
+  });
+  return revealRequest === listRequest ? null : revealRequest;
+}
+
+export function ProjectGanttScreen(): ReactElement {
+  const { tree, visibleTree } = useProjectView();
+  const { chartRef, scale, selectScale, showToday } = useChartControls();
+  const revealRequest = useChartRevealRequest();
+  const width = useProjectPaneWidth() - 2 * CHART_MARGIN;
+  const hasTasks = tree.length > 0;
+
+  return (
+    <>
+      <ProjectHeader
+        tab="gantt"
+        controls={hasTasks && <ChartControls scale={scale} onSelectScale={selectScale} onShowToday={showToday} />}
+      />
+      {visibleTree.length > 0 ? (
+        <View style={styles.content}>
+          {summarizeProject(tree).range === null && <NoDatesNotice />}
+          <ProjectChart
+            ref={chartRef}
+            width={width}
+            scale={scale}
+            onSelectScale={selectScale}
+            revealRequest={revealRequest}
+          />
+        </View>
+      ) : hasTasks ? (
+        <NoResults />
+      ) : (
+        <NoTasks />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.sm, paddingHorizontal: CHART_MARGIN, paddingBottom: SPACING.sm },
+});
