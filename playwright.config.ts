@@ -6,7 +6,10 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { App } from '@/App';
@@ -59,4 +59,18 @@ export async function launchProject(plan, { settings, attachments, ...launchOpti
   await launchApp({ services, ...launchOptions });
   await press(screen.getByTestId(`project-card-${plan.project.id}`));
   return services;
+}
+
+/** Opens a task's detail from its row in the List tab or the Agenda. */
+export function openTask(taskId) {
+  return press(within(screen.getByTestId(`task-row-${taskId}`)).getByRole('button', { name: /, / }));
+}
+
+export function getDetail() {
+  return within(screen.getByTestId('task-detail'));
+}
+
+/** Returns the ids of the mounted task rows, from top to bottom. */
+export function listRowIds() {
+  return screen.queryAllByTestId(/^task-row-/).map((row) => row.props.testID.replace('task-row-', ''));
 }

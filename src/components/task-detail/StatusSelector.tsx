@@ -55,7 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: BORDER_WIDTH.medium,
     borderColor: 'transparent',

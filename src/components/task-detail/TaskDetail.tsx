@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
@@ -10,6 +10,7 @@ import type { TaskNode } from '@/domain/task-tree';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useOpenTask, useTaskEditor } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -31,8 +32,15 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   const { isShort, rowScale } = useWindowLayout();
   const paddingBottom = useContentBottomInset();
   const listRef = useRef<FlatList<TaskNode>>(null);
+  const [focusedMemoOffset, setFocusedMemoOffset] = useState<number | null>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const layout = getRowLayout(width - 2 * SPACING.xl, rowScale);
   useAndroidBack(() => openTask(null), useIsFocused());
+
+  // iOS does not scroll a multi-line input into view when the keyboard shrinks the list.
+  useEffect(() => {
+    if (isKeyboardVisible && focusedMemoOffset !== null) listRef.current?.scrollToOffset({ offset: focusedMemoOffset });
+  }, [isKeyboardVisible, focusedMemoOffset]);
 
   const saveAndClose = useSingleFlight(async () => {
     if (await editor.save()) editor.showTask(null);
@@ -55,7 +63,7 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
         renderItem={({ item }) => <SubtaskRow node={item} layout={layout} />}
         ListHeaderComponent={
           <View style={styles.sections}>
-            <TaskForm node={node} />
+            <TaskForm node={node} onMemoFocusChange={setFocusedMemoOffset} />
             <AttachmentSection taskId={node.task.id} />
             {node.task.parentId === null && <SubtaskHeading parent={node} />}
           </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { translateTaskErrors } from '@/components/tasks/field-errors';
@@ -10,15 +10,27 @@ import { MAX_MEMO_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/domain/limits';
 import { isLeaf, type TaskNode } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useTaskEditor, useTaskEditorState } from '@/hooks/use-task-detail';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
 import { ScheduleFields } from './ScheduleFields';
 import { StatusSelector } from './StatusSelector';
 
+/** A longer memo scrolls inside its field, which keeps the caret above the keyboard and the attachments within reach. */
+const MEMO_MAX_HEIGHT_RATIO = 0.3;
+
+interface TaskFormProps {
+  node: TaskNode;
+  /** Called with the memo's offset in the form when it gains focus, and with null when it loses it. */
+  onMemoFocusChange: (memoOffset: number | null) => void;
+}
+
 /** The fields that Save writes. */
-export function TaskForm({ node }: { node: TaskNode }): ReactElement {
+export function TaskForm({ node, onMemoFocusChange }: TaskFormProps): ReactElement {
   const strings = useDictionary();
   const { edit } = useTaskEditor();
+  const { height } = useWindowLayout();
+  const memoOffset = useRef(0);
   const edits = useTaskEditorState((state) => state.edits);
   const errors = translateTaskErrors(
     useTaskEditorState((state) => state.errors),
@@ -57,15 +69,20 @@ export function TaskForm({ node }: { node: TaskNode }): ReactElement {
         </View>
       )}
       <ScheduleFields node={node} draftDates={{ startDate, endDate }} error={errors.dates} onChange={edit} />
-      <TextField
-        label={strings.tasks.memo}
-        placeholder={strings.tasks.memoPlaceholder}
-        text={memo}
-        onChangeText={(text) => edit({ memo: text })}
-        maxCharacterCount={MAX_MEMO_LENGTH}
-        error={errors.memo}
-        multiline
-      />
+      <View onLayout={(event) => (memoOffset.current = event.nativeEvent.layout.y)}>
+        <TextField
+          label={strings.tasks.memo}
+          placeholder={strings.tasks.memoPlaceholder}
+          text={memo}
+          onChangeText={(text) => edit({ memo: text })}
+          maxCharacterCount={MAX_MEMO_LENGTH}
+          error={errors.memo}
+          multiline
+          onFocus={() => onMemoFocusChange(memoOffset.current)}
+          onBlur={() => onMemoFocusChange(null)}
+          style={{ maxHeight: height * MEMO_MAX_HEIGHT_RATIO }}
+        />
+      </View>
     </View>
   );
 }

@@ -68,8 +68,8 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
   }
 
   const add = useSingleFlight(async () => {
-    inputRef.current?.focus();
     if (fields.title !== '') await save();
+    inputRef.current?.focus();
   });
   const draft = { hasUnsavedChanges: fields.title !== '', save };
   const close = (): void => confirmLeave(draft, onClose);

@@ -32,6 +32,7 @@ export function TextField({
   appearance = 'labeled',
   style,
   onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const strings = useDictionary();
@@ -55,7 +56,10 @@ export function TextField({
           setIsFocused(true);
           onFocus?.(event);
         }}
-        onBlur={() => setIsFocused(false)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         style={[
           appearance === 'heading' ? styles.heading : [styles.box, inputProps.multiline && styles.multiline],
           isFocused && styles.focused,

@@ -1,0 +1,61 @@
+import { test } from '@playwright/test';
+
+import { SCENES } from './scenes';
+import { createDriver } from './support/scene-driver';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SIZES = [
+  [1194, 834],
+  [834, 1194],
+  [390, 844],
+  [844, 390],
+  [320, 700],
+];
+const LOCALES = { en: 'en-US', ja: 'ja-JP' };
+const COLOR_SCHEMES = ['light', 'dark'];
+const SETTLE_DELAY_MS = 350;
+const SHEET_SCALE = 0.55;
+
+/** Reaches the scene once, then resizes the window and switches the theme, as a user can. */
+async function captureLanguage(browser, name, language) {
+  const page = await browser.newPage({ locale: LOCALES[language] });
+  // A toast stays for the whole series.
+  await page.addInitScript(() => {
+    const setTimeoutOnce = window.setTimeout;
+    window.setTimeout = (callback, delay, ...args) =>
+      setTimeoutOnce(callback, delay === 5000 ? 600_000 : delay, ...args);
+  });
+  await SCENES[name](createDriver(page, language));
+  await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
+  const rows = COLOR_SCHEMES.map(() => []);
+  for (const [width, height] of SIZES) {
+    await page.setViewportSize({ width, height });
+    for (const [index, colorScheme] of COLOR_SCHEMES.entries()) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      rows[index].push(
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${name}/${language}-${colorScheme}-${width}x${height}.png`,
+        }),
+      );
+    }
+  }
+  await page.close();
+  return rows;
+}
+
+async function writeContactSheet(page, name, rows) {
+  const toImageTag = (image) =>
+    `<img style="zoom:${SHEET_SCALE};margin:8px;vertical-align:top" src="data:image/png;base64,${image.toString('base64')}">`;
+  await page.setContent(
+    `<body style="margin:0;width:max-content;background:#888">${rows.map((row) => row.map(toImageTag).join('')).join('<br>')}`,
+  );
+  await page.locator('body').screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+}
+
+for (const name of Object.keys(SCENES)) {
+  test(name, async ({ browser, page }) => {
+    const rows = await Promise.all(Object.keys(LOCALES).map((language) => captureLanguage(browser, name, language)));
+    await writeContactSheet(page, name, rows.flat());
+  });
+}
