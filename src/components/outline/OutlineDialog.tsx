@@ -5,12 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Dialog } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
-import { UnsavedChangesDialog } from '@/components/ui/UnsavedChangesDialog';
 import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
 import { useActions, useDictionary } from '@/hooks/use-app-store';
-import { type OverlayProps, useOpenOverlay } from '@/hooks/use-overlay';
+import type { OverlayProps } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { useConfirmLeave } from '@/hooks/use-unsaved-changes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
@@ -31,23 +31,22 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
   const styles = useStyles();
   const { isCompact, isShort } = useWindowLayout();
   const { addOutline } = useActions();
-  const openOverlay = useOpenOverlay();
+  const confirmLeave = useConfirmLeave();
   const [text, setText] = useState('');
   const previewedOutline = parseOutline(useDeferredValue(text));
 
-  const submitOutline = useSingleFlight(async () => {
+  async function saveOutline(): Promise<boolean> {
     // The preview can be a keystroke behind.
     const outline = parseOutline(text);
     const firstTask = canAddOutline(outline) ? await addOutline(projectId, outline.entries) : null;
-    if (!firstTask) return;
-    onClose();
-    onAdded?.(firstTask.id);
-  });
-
-  function requestClose(): void {
-    if (text.trim() === '') onClose();
-    else openOverlay(UnsavedChangesDialog, { onSave: submitOutline, onDiscard: onClose });
+    if (firstTask) onAdded?.(firstTask.id);
+    return firstTask !== null;
   }
+
+  const submitOutline = useSingleFlight(async () => {
+    if (await saveOutline()) onClose();
+  });
+  const requestClose = (): void => confirmLeave({ hasUnsavedChanges: text.trim() !== '', save: saveOutline }, onClose);
 
   return (
     <Dialog

@@ -9,7 +9,6 @@ import { FooterButtons } from '@/components/ui/FooterButtons';
 import { Notice } from '@/components/ui/Notice';
 import { PropertyGroup, PropertyRow } from '@/components/ui/PropertyRows';
 import { TextField } from '@/components/ui/TextField';
-import { UnsavedChangesDialog } from '@/components/ui/UnsavedChangesDialog';
 import { toEpochDay } from '@/domain/dates';
 import { createCopyName, getCopyOffset } from '@/domain/duplicate';
 import { MAX_PROJECT_NAME_LENGTH } from '@/domain/limits';
@@ -21,6 +20,7 @@ import { normalizeLine } from '@/domain/text';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import { type OverlayProps, useOpenOverlay } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
+import { useConfirmLeave } from '@/hooks/use-unsaved-changes';
 import { SPACING } from '@/theme/metrics';
 
 interface DuplicateProjectDialogProps extends OverlayProps {
@@ -36,6 +36,7 @@ export function DuplicateProjectDialog({
   const { structure, projects, common, dates, errors } = useDictionary();
   const { duplicateProject } = useActions();
   const openOverlay = useOpenOverlay();
+  const confirmLeave = useConfirmLeave();
   const records = useAppState((state) => state.records);
   const initialName = createCopyName(
     getProject(records, projectId).name,
@@ -53,19 +54,17 @@ export function DuplicateProjectDialog({
   const copyRange = range && shiftRange(range, getCopyOffset(range, startDate));
   const isOutOfRange = copyRange !== null && !isWithinDateLimits(copyRange);
 
-  const submitForm = useSingleFlight(async () => {
+  async function saveCopy(): Promise<boolean> {
     setHasSubmitted(true);
-    if (nameErrorCode || isOutOfRange) return;
-    const project = await duplicateProject(projectId, { name, startDate });
-    if (!project) return;
-    onClose();
-    onDuplicated?.(project.id);
-  });
-
-  function requestClose(): void {
-    if (nameText === initialName) onClose();
-    else openOverlay(UnsavedChangesDialog, { onSave: submitForm, onDiscard: onClose });
+    const project = nameErrorCode || isOutOfRange ? null : await duplicateProject(projectId, { name, startDate });
+    if (project) onDuplicated?.(project.id);
+    return project !== null;
   }
+
+  const submitForm = useSingleFlight(async () => {
+    if (await saveCopy()) onClose();
+  });
+  const requestClose = (): void => confirmLeave({ hasUnsavedChanges: name !== initialName, save: saveCopy }, onClose);
 
   return (
     <Dialog

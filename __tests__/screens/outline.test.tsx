@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { DISK_FULL_ERROR } from '../fakes/key-value-store';
+import { enterText, launchProject, listRowIds, PHONE, press } from '../support/app';
+import { createPlan } from '../support/plans';
+import { readStoredRecords, readStoredTask } from '../support/store';
+
+async function pasteOutline(text, launchOptions = {}) {
+  const services = await launchProject(createPlan([{ title: 'Existing' }]), launchOptions);
+  await press('Project menu');
+  await press('Paste outline', 'menuitem');
+  await enterText('Outline', text);
+  return services;
+}
+
+test('a note is added after the existing tasks, expanded, in one write', async () => {
+  const services = await pasteOutline('Design\n  - Measure\n  - Sketch\nBuild');
+  await press('Add 4 tasks');
+
+  const expectedTitles = ['Existing', 'Design', 'Measure', 'Sketch', 'Build'];
+  expect(listRowIds()).toEqual(expectedTitles.map((title) => readStoredTask(services, title).id));
+  expect(services.keyValueStore.writes).toHaveLength(1);
+});
+
+test('the preview shows the dates and status that a parent will derive', async () => {
+  await pasteOutline('Design\tMeasure\t2026/6/1\t2026/6/3\tDone\n\tSketch\t2026/6/5\t2026/6/9', { size: PHONE });
+  expect(screen.getByLabelText('Design, In Progress, Jun 1 – Jun 9, 2026')).toBeOnTheScreen();
+});
+
+test('the preview says what is left out', async () => {
+  await pasteOutline('Kitchen plan\nTask\tOwner\tDue\nOrder\tSam\t2026-06-01');
+  expect(screen.getByText(/Not added: line 1\.\sNot used: column “Owner”\./)).toBeOnTheScreen();
+});
+
+test('an error names its line and cause, and blocks the button until it is fixed', async () => {
+  await pasteOutline('Order\t2026-06-01\nBuild\t03/04/2026');
+  expect(screen.getByText('Line 2: 03/04/2026')).toBeOnTheScreen();
+  expect(screen.getByText(/could be either way round/)).toBeOnTheScreen();
+  expect(screen.getByTestId('outline-submit')).toBeDisabled();
+
+  await enterText('Outline', 'Order\t2026-06-01\nBuild\t2026-04-03');
+  expect(screen.getByTestId('outline-submit')).toBeEnabled();
+});
+
+test('the preview of 2,000 lines mounts only its first rows', async () => {
+  await pasteOutline('Paint\n'.repeat(2_000));
+  expect(screen.getByRole('button', { name: 'Add 2,000 tasks' })).toBeEnabled();
+  expect(screen.getAllByText('Paint').length).toBeLessThan(100);
+});
+
+test('text past the line limit names the limit', async () => {
+  await pasteOutline('Paint\n'.repeat(2_001));
+  expect(screen.getByText('Paste up to 2,000 lines at a time.')).toBeOnTheScreen();
+});
+
+test('closing with text asks first', async () => {
+  await pasteOutline('Design');
+  await press('Cancel');
+  await press('Keep editing');
+  expect(screen.getByRole('button', { name: 'Add 1 task' })).toBeOnTheScreen();
+});
+
+test('after a full disk, the same text can be added', async () => {
+  const services = await pasteOutline('Design');
+  services.keyValueStore.writeError = DISK_FULL_ERROR;
+  await press('Add 1 task');
+  expect(screen.getByText('Not enough storage space')).toBeOnTheScreen();
+
+  services.keyValueStore.writeError = null;
+  await press('Add 1 task');
+  expect(readStoredRecords(services, 'tasks')).toHaveLength(2);
+});
+
+test('the empty list offers the dialog, in Japanese', async () => {
+  const services = await launchProject(createPlan(), { settings: { language: 'ja' } });
+  await press('アウトラインを貼り付け');
+  await enterText('アウトライン', '設計\n　採寸');
+  await press('2件を追加');
+  expect(readStoredTask(services, '採寸').parentId).toBe(readStoredTask(services, '設計').id);
+});
