@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { AppStoreContext, useAppState, useAppStore } from '@/hooks/use-app-store';
+import { AppStoreContext, useAppState, useServices } from '@/hooks/use-app-store';
 import { ThemeContext } from '@/hooks/use-theme';
 import { useTodayRefresh } from '@/hooks/use-today-refresh';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -19,14 +19,13 @@ import { DARK_THEME, LIGHT_THEME } from '@/theme/themes';
 
 /** Renders nothing while the data loads, because the splash screen still covers the app. */
 function LoadedApp(): ReactElement | null {
-  const { actions, services } = useAppStore();
+  const services = useServices();
   const loadStatus = useAppState((state) => state.loadStatus);
   useTodayRefresh();
 
   useEffect(() => {
-    if (loadStatus === 'loading') void actions.load();
-    else services.hideSplashScreen();
-  }, [loadStatus, actions, services]);
+    if (loadStatus !== 'loading') services.hideSplashScreen();
+  }, [loadStatus, services]);
 
   if (loadStatus === 'loading') return null;
   if (loadStatus !== 'ready') return <LoadErrorScreen cause={loadStatus} />;
@@ -43,6 +42,14 @@ function LoadedApp(): ReactElement | null {
 export function App({ services }: { services: Services }): ReactElement {
   const [appStore] = useState(() => createAppStore(services));
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  // The load starts outside the error boundary, so that its screen also gets the stored language.
+  useEffect(() => {
+    void appStore.actions.load();
+    // Android can recreate the activity, and with it the store, while an import is running in the old one.
+    return appStore.actions.unload;
+  }, [appStore]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

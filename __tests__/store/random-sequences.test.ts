@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { captureWarnings } from '../support/storage';
 import { loadStore } from '../support/store';

@@ -1,5 +1,5 @@
 import { createEntries, createPlan } from '../support/plans';
-import { createServicesWith } from '../support/storage';
+import { captureWarnings, createServicesWith } from '../support/storage';
 import { loadStore, readStoredRecords, readStoredTask } from '../support/store';
 
 const plan = createPlan([{ title: 'Design' }, { title: 'Order' }]);
@@ -96,4 +96,22 @@ test.each([
   expect(services.fileStore.copyFile).toHaveBeenCalledTimes(2);
   expect(await services.fileStore.listFiles()).toEqual([]);
   expect(readStoredRecords(services, 'attachments')).toEqual([]);
+});
+
+describe('an import that outlives its store', () => {
+  captureWarnings();
+
+  test('does not overwrite what the next store has written', async () => {
+    const { actions, services } = await loadPlan();
+    services.documentPicker.pickPdfs = async () => {
+      actions.unload();
+      await (await loadStore(services)).actions.updateProject(plan.project.id, { name: 'Renamed' });
+      return [{ uri: 'file:///a.pdf' }];
+    };
+
+    await actions.importAttachments({ taskId, kind: 'pdf', onProgress: () => {} });
+
+    expect(readStoredRecords(services, 'projects')).toMatchObject([{ name: 'Renamed' }]);
+    expect(await services.fileStore.listFiles()).toEqual([]);
+  });
 });

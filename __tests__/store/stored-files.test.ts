@@ -70,6 +70,13 @@ describe('a launch', () => {
   });
 });
 
+test('deleteAllData deletes the copies that an interrupted import left in the cache', async () => {
+  const { actions, services } = await loadStore();
+  services.fileStore.writeCacheFile('%PDF-1.7');
+  await actions.deleteAllData();
+  expect(services.fileStore.listCacheFiles()).toEqual([]);
+});
+
 describe('the settings after deleteAllData', () => {
   test('are the defaults, except for the language', async () => {
     const { actions, services } = await loadPlan();

@@ -7,10 +7,12 @@ import { assertWritable } from './commit-changes';
 import { showErrorToast } from './error-toast';
 import { createInitialState, createSettingsState, type Toast } from './state';
 import type { StoreContext } from './store-context';
-import { deleteUnreferencedFiles } from './stored-files';
+import { deleteTemporaryFiles, deleteUnreferencedFiles } from './stored-files';
 
 export interface AppActions {
   load(): Promise<void>;
+  /** Blocks writes until the next load. */
+  unload(): void;
   /** Removes every record and file, damaged ones included, and keeps the language. Resolves with false if nothing was removed. */
   deleteAllData(): Promise<boolean>;
   refreshToday(): void;
@@ -51,6 +53,7 @@ async function clearStorage(context: StoreContext): Promise<void> {
     console.warn('Storing the language failed:', error),
   );
   await deleteUnreferencedFiles(services.fileStore, store.getState().records);
+  await deleteTemporaryFiles(services.fileStore);
 }
 
 export function createAppActions(context: StoreContext): AppActions {
@@ -64,6 +67,7 @@ export function createAppActions(context: StoreContext): AppActions {
         store.setState({ loadStatus: 'readFailed' });
       }
     },
+    unload: () => store.setState({ loadStatus: 'loading' }),
     async deleteAllData() {
       try {
         await storageLock.runExclusive(() => clearStorage(context));

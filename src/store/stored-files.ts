@@ -20,3 +20,8 @@ export async function deleteUnreferencedFiles(fileStore: FileStore, records: Rec
     console.warn('Listing the attachment files failed:', error);
   }
 }
+
+/** Deletes the copies that pickers leave in the cache. Never rejects, because the system also clears the cache. */
+export async function deleteTemporaryFiles(fileStore: FileStore): Promise<void> {
+  await fileStore.deleteTemporaryFiles().catch((error) => console.warn('Deleting temporary files failed:', error));
+}

@@ -25,6 +25,7 @@ const includeAttachments = ({ attachments }, tasks) => [
  */
 export const COMMANDS = {
   load: { weight: 1 },
+  unload: { weight: 1 },
   refreshToday: { weight: 1 },
   showToast: { weight: 1, createArguments: () => [{ message: () => 'Saved' }] },
   dismissToast: { weight: 1 },

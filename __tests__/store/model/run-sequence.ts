@@ -102,7 +102,7 @@ async function runStep(app, step) {
 
 /**
  * After every step, a launch on a copy of the disk must find the acknowledged state. The sequence continues in that new
- * app after a crash or a `restart`, and otherwise in the old one, so that its page tables and its toast carry over.
+ * app after a crash, an unload or a `restart`, and otherwise in the old one, so that its page tables and its toast carry over.
  */
 export async function runSequence(steps) {
   let idCount = 0;
@@ -113,6 +113,7 @@ export async function runSequence(steps) {
   for (const step of steps) {
     const { disk, model } = await runStep(app, step);
     const restartedApp = await launchAndVerify(disk, model, generateId, step.restart?.fault);
-    if (step.restart || app.device.crashDisk) app = restartedApp;
+    const hasEnded = app.device.crashDisk !== null || step.commandName === 'unload';
+    if (step.restart || hasEnded) app = restartedApp;
   }
 }
