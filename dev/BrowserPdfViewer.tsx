@@ -1,5 +1,6 @@
 import { type CSSProperties, type ReactElement, type UIEvent, useEffect, useEffectEvent, useRef } from 'react';
-import type { PDFDocumentProxy } from 'unpdf/pdfjs';
+// A static import, because the development server cannot serve a lazy bundle from outside dev/.
+import { getDocument, type PDFDocumentProxy } from 'unpdf/pdfjs';
 
 import type { PdfViewerProps } from '@/services/pdf-viewer';
 import { SPACING } from '@/theme/metrics';
@@ -7,8 +8,6 @@ import { SPACING } from '@/theme/metrics';
 const MAX_PAGE_WIDTH = 900;
 
 async function openDocument(uri: string): Promise<PDFDocumentProxy> {
-  // PDF.js is 1.4 MB, so it is loaded only when a PDF is opened.
-  const { getDocument } = await import('unpdf/pdfjs');
   const response = await fetch(uri);
   return getDocument({ data: await response.arrayBuffer(), useSystemFonts: true }).promise;
 }

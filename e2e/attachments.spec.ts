@@ -108,6 +108,12 @@ test.describe('in the image viewer', () => {
     await expect(page.getByRole('heading', { name: 'sink.jpg' })).toBeVisible();
   });
 
+  test('a rotation refits the image', async ({ page }) => {
+    await page.setViewportSize({ width: 834, height: 1194 });
+
+    await expect.poll(() => image.boundingBox()).toMatchObject({ x: 0, width: 834 });
+  });
+
   test('a pinch zooms', async () => {
     await touchscreen.start(offsetPoint(-60), offsetPoint(60));
     for (let distance = 70; distance <= 240; distance += 10) {

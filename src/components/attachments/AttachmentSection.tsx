@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   heading: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, columnGap: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { getTaskAttachments } from '@/domain/records';
 import type { Attachment } from '@/domain/schemas';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { GalleryImage } from './GalleryImage';
 import { useAttachmentUri } from './use-attachment-uri';
@@ -116,5 +116,10 @@ export function ImageGallery({ currentImage, onChangeImage }: ImageGalleryProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   gallery: { flex: 1 },
-  failure: { ...StyleSheet.absoluteFill, backgroundColor: colors.canvas },
+  // The padding keeps the Remove button clear of the pager.
+  failure: {
+    ...StyleSheet.absoluteFill,
+    paddingBottom: TOUCH_TARGET_SIZE + SPACING.xxxl,
+    backgroundColor: colors.canvas,
+  },
 }));

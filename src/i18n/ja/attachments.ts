@@ -21,11 +21,11 @@ export const attachments: typeof en.attachments = {
   importInProgress: 'ほかのファイルを追加中です。少し待ってからお試しください。',
 
   refusalTitles: {
-    tooLarge: 'ファイルが大きすぎます',
-    tooMany: '添付できる件数を超えています',
-    unsupportedType: '対応していない形式です',
+    tooLarge: 'サイズが大きすぎます',
+    tooMany: '添付の上限を超えます',
+    unsupportedType: '非対応の形式です',
     empty: 'ファイルが空です',
-    unreadable: 'ファイルを読み込めません',
+    unreadable: '読み込めませんでした',
     diskFull: 'ストレージの空き容量が足りません',
   },
   refusalMessages: {
@@ -45,7 +45,7 @@ export const attachments: typeof en.attachments = {
   nothingAdded: 'ファイルは追加されていません。',
   acknowledge: 'OK',
 
-  accessDeniedTitle: '写真へのアクセスを許可してください',
+  accessDeniedTitle: '写真へのアクセス許可',
   accessDeniedMessage:
     '画像を添付するには、設定でNidanに写真へのアクセスを許可してください。コピーするのは選んだ写真だけで、端末の外には送信しません。',
   accessLimited: '写真へのアクセスが制限されています。Nidanが受け取るのは選んだ写真だけです。',
