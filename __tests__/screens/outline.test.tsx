@@ -42,6 +42,15 @@ test('an error names its line and cause, and blocks the button until it is fixed
   expect(screen.getByTestId('outline-submit')).toBeEnabled();
 });
 
+test('a tap on an error selects its text in the field until the next edit', async () => {
+  await pasteOutline('Order\t2026-06-01\r\nBuild\t03/04/2026');
+  await press(/^Line 2/);
+  expect(screen.getByTestId('outline-input').props.selection).toEqual({ start: 24, end: 34 });
+
+  await enterText('Outline', 'Order\t2026-06-01\r\nBuild\t2');
+  expect(screen.getByTestId('outline-input').props.selection).toBeUndefined();
+});
+
 test('the preview of 2,000 lines mounts only its first rows', async () => {
   await pasteOutline('Paint\n'.repeat(2_000));
   expect(screen.getByRole('button', { name: 'Add 2,000 tasks' })).toBeEnabled();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listParentCandidates, moveTaskToParent } from '@/domain/move-task';
 import { parseOutline } from '@/domain/outline/parse-outline';

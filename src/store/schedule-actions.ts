@@ -40,21 +40,15 @@ export function createScheduleActions(context: StoreContext): ScheduleActions {
   }
 
   return {
-    async moveTaskDates(taskId, dayCount) {
-      const commit = await commitWithUndo(
+    moveTaskDates: (taskId, dayCount) =>
+      commitWithUndo(
         context,
         ({ records }) => moveTaskDates(records, taskId, dayCount),
-        (moveCommit) => ({
+        (commit) => ({
           message: (strings) => strings.shift.taskMoved(dayCount),
-          extraActions: createShiftLaterActions(moveCommit, taskId, 'startDay'),
+          extraActions: createShiftLaterActions(commit, taskId, 'startDay'),
         }),
-      );
-      // The bar of a parent whose dated subtasks are all Completed returns, which needs an explanation.
-      if (commit && dayCount !== 0 && countChangedTasks(commit) === 0) {
-        context.store.setState({ toast: { message: (strings) => strings.shift.completedSubtasksStay } });
-      }
-      return commit;
-    },
+      ),
     setTaskRange: (taskId, range) =>
       commitWithUndo(
         context,

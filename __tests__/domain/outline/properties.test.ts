@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createOutlineTasks } from '@/domain/outline/outline-tasks';
 import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';

@@ -1,11 +1,12 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Dialog } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
-import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
+import type { OutlineError } from '@/domain/outline/outline-types';
+import { canAddOutline, findErrorRange, parseOutline, type TextRange } from '@/domain/outline/parse-outline';
 import { useActions, useDictionary } from '@/hooks/use-app-store';
 import type { OverlayProps } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
@@ -33,7 +34,20 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
   const { addOutline } = useActions();
   const confirmLeave = useConfirmLeave();
   const [text, setText] = useState('');
+  // Cleared at the next edit or cursor move, because a controlled selection would hold the cursor in place.
+  const [requestedSelection, setRequestedSelection] = useState<TextRange>();
+  const inputRef = useRef<TextInput>(null);
   const previewedOutline = parseOutline(useDeferredValue(text));
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setRequestedSelection(undefined);
+  }
+
+  function selectError(error: OutlineError): void {
+    inputRef.current?.focus();
+    setRequestedSelection(findErrorRange(text, error));
+  }
 
   async function saveOutline(): Promise<boolean> {
     // The preview can be a keystroke behind.
@@ -76,18 +90,21 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
             </AppText>
           )}
           <AppTextInput
+            ref={inputRef}
             testID="outline-input"
             aria-label={strings.outline.input}
             placeholder={strings.outline.example}
             multiline
             autoCorrect={false}
             smartInsertDelete={false}
-            onChangeText={setText}
+            selection={requestedSelection}
+            onSelectionChange={() => setRequestedSelection(undefined)}
+            onChangeText={changeText}
             style={styles.input}
           />
         </View>
         <View style={isCompact ? styles.compactPreviewPane : styles.previewPane}>
-          <OutlinePreview outline={previewedOutline} />
+          <OutlinePreview outline={previewedOutline} onSelectError={selectError} />
         </View>
       </View>
     </Dialog>

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { buildPreviewTree } from '@/domain/outline/outline-tasks';
 import type { OutlineError } from '@/domain/outline/outline-types';
 import type { ParsedOutline } from '@/domain/outline/parse-outline';
-import { flattenTree, type TaskNode } from '@/domain/task-tree';
+import { flattenTree } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
 
@@ -17,16 +17,21 @@ import { OutlineErrorRow, OutlineTaskRow } from './OutlineRows';
 /** In viewport heights. Each keystroke renders every mounted row again, so few are mounted. */
 const RENDER_WINDOW_SIZE = 5;
 
-function renderRow({ item }: { item: OutlineError | TaskNode }): ReactElement {
-  return 'code' in item ? <OutlineErrorRow error={item} /> : <OutlineTaskRow node={item} />;
+interface OutlinePreviewProps {
+  outline: ParsedOutline;
+  onSelectError: (error: OutlineError) => void;
 }
 
 /** The tasks that the text describes. Its errors come first, so that one on a distant line is seen without scrolling. */
-export function OutlinePreview({ outline }: { outline: ParsedOutline }): ReactElement {
+export function OutlinePreview({ outline, onSelectError }: OutlinePreviewProps): ReactElement {
   const strings = useDictionary();
   const { entries, errors, warnings, exceededLimit } = outline;
   const tree = buildPreviewTree(entries);
-  const warningMessages = warnings.map(({ code, subjects }) => strings.outline.warnings[code](subjects));
+  // Warnings wait until the errors are fixed, so that they do not push the errors out of a small window.
+  const shownWarnings = errors.length > 0 ? [] : warnings;
+  const noticeMessage = exceededLimit
+    ? strings.outline.limits[exceededLimit]
+    : shownWarnings.map(({ code, subjects }) => strings.outline.warnings[code](subjects)).join('\n');
 
   return (
     <>
@@ -43,18 +48,17 @@ export function OutlinePreview({ outline }: { outline: ParsedOutline }): ReactEl
       </View>
       <FlatList
         data={[...errors, ...flattenTree(tree)]}
-        renderItem={renderRow}
+        renderItem={({ item }) =>
+          'code' in item ? <OutlineErrorRow error={item} onSelect={onSelectError} /> : <OutlineTaskRow node={item} />
+        }
         windowSize={RENDER_WINDOW_SIZE}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          <>
-            {exceededLimit && <Notice isWarning message={strings.outline.limits[exceededLimit]} />}
-            {warningMessages.length > 0 && <Notice message={warningMessages.join('\n')} />}
-          </>
+          noticeMessage === '' ? null : <Notice isWarning={exceededLimit !== undefined} message={noticeMessage} />
         }
-        ListHeaderComponentStyle={(exceededLimit !== undefined || warnings.length > 0) && styles.header}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={OutlineHelp}
       />
     </>

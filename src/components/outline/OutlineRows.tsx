@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { STATUS_ICONS } from '@/components/tasks/status-icons';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import type { OutlineError } from '@/domain/outline/outline-types';
 import type { TaskNode } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
@@ -41,11 +42,16 @@ export const OutlineTaskRow = memo(function OutlineTaskRow({ node }: { node: Tas
   );
 });
 
-export const OutlineErrorRow = memo(function OutlineErrorRow({ error }: { error: OutlineError }): ReactElement {
+interface OutlineErrorRowProps {
+  error: OutlineError;
+  onSelect: (error: OutlineError) => void;
+}
+
+export const OutlineErrorRow = memo(function OutlineErrorRow({ error, onSelect }: OutlineErrorRowProps): ReactElement {
   const { outline } = useDictionary();
   const styles = useStyles();
   return (
-    <View accessible style={styles.errorRow}>
+    <Touchable accessibilityHint={outline.selectErrorHint} onPress={() => onSelect(error)} style={styles.errorRow}>
       <Icon name="error-outline" color="danger" />
       <View style={styles.text}>
         <AppText variant="strongBody" numberOfLines={2}>
@@ -53,7 +59,8 @@ export const OutlineErrorRow = memo(function OutlineErrorRow({ error }: { error:
         </AppText>
         <AppText>{outline.errors[error.code]}</AppText>
       </View>
-    </View>
+      <Icon name="edit" />
+    </Touchable>
   );
 });
 

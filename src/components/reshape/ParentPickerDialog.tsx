@@ -90,6 +90,7 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
         renderItem={({ item }) => <ParentRow parent={item} onSelect={moveToParent} />}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<AppText color="secondaryText">{structure.noMatchingParents}</AppText>}
+        contentContainerStyle={styles.listContent}
         style={[styles.list, { height: listHeight }]}
       />
     </Dialog>
@@ -97,7 +98,8 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  list: { marginHorizontal: -SPACING.xl, paddingHorizontal: SPACING.xl },
+  list: { marginHorizontal: -SPACING.xl },
+  listContent: { paddingHorizontal: SPACING.xl },
   row: {
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import { isWithinDateLimits, previewShift, type ShiftRequest, type ShiftScope } 
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import type { OverlayProps } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
 import { ChipGroup } from './ChipGroup';
@@ -19,6 +20,7 @@ import { ShiftSummary } from './ShiftSummary';
 
 const SCOPES: readonly ShiftScope[] = ['task', 'taskAndLater', 'project'];
 const DIRECTIONS = ['earlier', 'later'] as const;
+const TWO_COLUMN_WIDTH = 720;
 
 interface ShiftDialogProps extends OverlayProps {
   projectId: string;
@@ -30,6 +32,7 @@ interface ShiftDialogProps extends OverlayProps {
 export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): ReactElement {
   const { shift, common } = useDictionary();
   const { shiftDates } = useActions();
+  const { isShort, isCompact } = useWindowLayout();
   const records = useAppState((state) => state.records);
   const [scope, setScope] = useState<ShiftScope>(taskId === undefined ? 'project' : 'taskAndLater');
   const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>('later');
@@ -50,8 +53,17 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
     if (await shiftDates(request)) onClose();
   });
 
+  // A phone in landscape would otherwise hide the summary below the choices.
+  const hasTwoColumns = isShort && !isCompact;
+  const subject = (
+    <AppText color="secondaryText" numberOfLines={2}>
+      {task ? task.title : shift.scopes.project}
+    </AppText>
+  );
+
   return (
     <Dialog
+      maxWidth={hasTwoColumns ? TWO_COLUMN_WIDTH : undefined}
       title={shift.title}
       onDismiss={onClose}
       footer={
@@ -61,36 +73,43 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
         />
       }
     >
-      <View style={styles.form}>
-        <AppText color="secondaryText" numberOfLines={2}>
-          {task ? task.title : shift.scopes.project}
-        </AppText>
-        {task && (
+      <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+        <View style={[styles.stack, hasTwoColumns && styles.choiceColumn]}>
+          {!hasTwoColumns && subject}
+          {task && (
+            <ChipGroup
+              label={shift.scope}
+              values={SCOPES}
+              selectedValue={scope}
+              getLabel={(value) => shift.scopes[value]}
+              onSelect={setScope}
+            />
+          )}
           <ChipGroup
-            label={shift.scope}
-            values={SCOPES}
-            selectedValue={scope}
-            getLabel={(value) => shift.scopes[value]}
-            onSelect={setScope}
+            label={shift.direction}
+            values={DIRECTIONS}
+            selectedValue={direction}
+            getLabel={(value) => shift.directions[value]}
+            onSelect={setDirection}
           />
-        )}
-        <ChipGroup
-          label={shift.direction}
-          values={DIRECTIONS}
-          selectedValue={direction}
-          getLabel={(value) => shift.directions[value]}
-          onSelect={setDirection}
-        />
-        <ShiftAmountField amount={amount} onChange={setAmount} />
-        <SwitchRow label={shift.includeCompleted} isOn={includesCompleted} onChange={setIncludesCompleted} />
-        {dayCount !== 0 && (
-          <ShiftSummary preview={preview} currentRange={summarizeProject(getTaskTree(records, projectId)).range} />
-        )}
+          <ShiftAmountField amount={amount} onChange={setAmount} />
+        </View>
+        <View style={[styles.summary, hasTwoColumns && styles.summaryColumn]}>
+          {hasTwoColumns && subject}
+          <SwitchRow label={shift.includeCompleted} isOn={includesCompleted} onChange={setIncludesCompleted} />
+          {dayCount !== 0 && (
+            <ShiftSummary preview={preview} currentRange={summarizeProject(getTaskTree(records, projectId)).range} />
+          )}
+        </View>
       </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.md },
+  stack: { gap: SPACING.md },
+  summary: { gap: SPACING.sm },
+  columns: { flexDirection: 'row', gap: SPACING.xl },
+  choiceColumn: { flex: 4 },
+  summaryColumn: { flex: 3 },
 });

@@ -25,12 +25,12 @@ export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): Reac
   if (taskCount === 0) return <Notice message={shift.onlyCompletedTasks} />;
   if (!isWithinDateLimits(projectRange)) return <Notice isWarning message={errors.dateOutOfRange} />;
 
-  const oldEnd = dates.formatDate(currentRange.endDay);
-  const newEnd = dates.formatDate(projectRange.endDay);
+  const isEndUnchanged = projectRange.endDay === currentRange.endDay;
+  const endDate = dates.formatDate(projectRange.endDay);
   return (
     <View accessible aria-live="polite" style={styles.summary}>
       <AppText variant="cardTitle">{shift.taskCount(taskCount)}</AppText>
-      <AppText>{oldEnd === newEnd ? shift.sameProjectEnd(oldEnd) : shift.projectEnd(oldEnd, newEnd)}</AppText>
+      <AppText>{isEndUnchanged ? shift.sameProjectEnd(endDate) : shift.projectEnd(endDate)}</AppText>
       {skippedCount > 0 && <AppText color="secondaryText">{shift.skippedCount(skippedCount)}</AppText>}
     </View>
   );

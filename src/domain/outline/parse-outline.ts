@@ -22,7 +22,7 @@ export interface ParsedOutline extends Outline {
   exceededLimit?: 'length' | 'lineCount';
 }
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const LINE_BREAKS = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 /** Zero-width spaces, direction marks, the byte order mark and control characters other than whitespace. */
 const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u200B\u200E\u200F\u2060\uFEFF]/g;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
@@ -53,7 +53,7 @@ export function parseOutline(text: string): ParsedOutline {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(NO_BREAK_SPACES, ' ')
     .replace(CODE_FENCES, '')
-    .split(LINE_BREAK);
+    .split(LINE_BREAKS);
   const filledLineCount = lines.filter((line) => line.trim() !== '').length;
   if (filledLineCount > MAX_OUTLINE_LINE_COUNT) return { ...EMPTY_OUTLINE, exceededLimit: 'lineCount' };
 
@@ -77,4 +77,19 @@ export function parseOutline(text: string): ParsedOutline {
 
 export function canAddOutline({ entries, errors }: Outline): boolean {
   return entries.length > 0 && errors.length === 0;
+}
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** Returns the UTF-16 offsets in `text` of the error's value, or the start of its line if the value is not found there. */
+export function findErrorRange(text: string, { lineNumber, value }: OutlineError): TextRange {
+  const lineBreaks = [...text.matchAll(LINE_BREAKS)];
+  const previousBreak = lineBreaks[lineNumber - 2];
+  const lineStart = previousBreak ? previousBreak.index + previousBreak[0].length : 0;
+  const valueIndex = text.slice(lineStart, lineBreaks[lineNumber - 1]?.index).indexOf(value);
+  if (valueIndex === -1) return { start: lineStart, end: lineStart };
+  return { start: lineStart + valueIndex, end: lineStart + valueIndex + value.length };
 }

@@ -56,6 +56,7 @@ export const outline = {
   sheetHelp: 'Copy rows with a title, or a parent and a subtask, then start, end and status. A header row is optional.',
   errorCount: (count: number) => `Fix ${formatCount(count, 'problem')} to add these tasks`,
   errorLocation: (lineNumber: number, value: string) => `Line ${lineNumber}: ${value}`,
+  selectErrorHint: 'Selects this text in the outline',
   errors: errorMessages,
   warnings: warningMessages,
   limits: {

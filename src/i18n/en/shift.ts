@@ -6,7 +6,7 @@ function formatOffset(dayCount: number): string {
 
 export const shift = {
   title: 'Shift dates',
-  scope: 'Tasks',
+  scope: 'Apply to',
   scopes: { task: 'This task', taskAndLater: 'This and later tasks', project: 'Whole project' },
   direction: 'Direction',
   directions: { earlier: 'Earlier', later: 'Later' },
@@ -20,14 +20,13 @@ export const shift = {
   includeCompleted: 'Include Completed tasks',
   taskCount: (count: number) => `${formatCount(count, 'task')} will move`,
   skippedCount: (count: number) => `${formatCount(count, 'Completed task')} will stay.`,
-  projectEnd: (oldDate: string, newDate: string) => `Project end: ${oldDate} → ${newDate}`,
+  projectEnd: (date: string) => `New project end: ${date}`,
   sameProjectEnd: (date: string) => `The project still ends on ${date}.`,
   noDatedTasks: 'No task has dates yet. Add dates first, then shift them here.',
   onlyCompletedTasks: 'These tasks are all Completed. Include Completed tasks to move them.',
   apply: 'Apply',
   tasksShifted: (count: number, dayCount: number) => `${formatCount(count, 'task')} moved ${formatOffset(dayCount)}`,
   taskMoved: formatOffset,
-  completedSubtasksStay: 'Completed subtasks keep their dates',
   datesChanged: 'Dates changed',
   shiftLaterTasks: 'Shift later tasks',
 };

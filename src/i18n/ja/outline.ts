@@ -28,6 +28,7 @@ export const outline: typeof englishOutline = {
     'タスク名（または親タスクとサブタスク）、開始日、終了日、ステータスの列をコピーします。見出し行はなくてもかまいません。',
   errorCount: (count) => `${formatNumber(count)}か所を修正してください`,
   errorLocation: (lineNumber, value) => `${lineNumber}行目：${value}`,
+  selectErrorHint: 'アウトラインの該当箇所を選択します',
   errors: {
     unreadableDate: '日付として読み取れません。2026/6/1の形式で入力してください。',
     ambiguousDate: '月と日の順序を判別できません。2026/6/1のように年から入力してください。',

@@ -2,7 +2,7 @@ import type * as en from '@/i18n/en/shift';
 import { formatNumber } from '@/i18n/numbers';
 
 function formatOffset(dayCount: number): string {
-  return `${formatNumber(Math.abs(dayCount))}日${dayCount < 0 ? '前倒し' : '後ろ倒し'}`;
+  return `${formatNumber(Math.abs(dayCount))}日${dayCount < 0 ? '前' : '後ろ'}へ`;
 }
 
 export const shift: typeof en.shift = {
@@ -21,14 +21,13 @@ export const shift: typeof en.shift = {
   includeCompleted: '完了したタスクも含める',
   taskCount: (count) => `${formatNumber(count)}件のタスクをずらします`,
   skippedCount: (count) => `完了した${formatNumber(count)}件はそのままです。`,
-  projectEnd: (oldDate, newDate) => `全体の終了日：${oldDate} → ${newDate}`,
+  projectEnd: (date) => `全体の終了日は${date}になります。`,
   sameProjectEnd: (date) => `全体の終了日は${date}のままです。`,
   noDatedTasks: '日付のあるタスクがありません。先にタスクの日付を設定してください。',
   onlyCompletedTasks: '対象はすべて完了しています。ずらすには、完了したタスクも含めてください。',
   apply: '適用',
-  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}しました`,
+  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}ずらしました`,
   taskMoved: formatOffset,
-  completedSubtasksStay: '完了したサブタスクは移動しません',
   datesChanged: '日付を変更',
   shiftLaterTasks: '後続もずらす',
 };
