@@ -21,7 +21,7 @@ import { createPageTable, type PageEntry, type PageTable, setPage } from './page
 /** Each key is one SQL variable, and older Android versions allow 999. */
 const READ_BATCH_SIZE = 500;
 
-export interface LoadedData {
+interface LoadedData {
   records: Records;
   settings: Settings;
   pageTables: PageTables;

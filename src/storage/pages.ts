@@ -21,7 +21,7 @@ export interface PageTable {
   nextPageIndex: number;
 }
 
-export type PageWrites = Map<number, readonly PageEntry[]>;
+type PageWrites = Map<number, readonly PageEntry[]>;
 
 const textEncoder = new TextEncoder();
 
