@@ -17,7 +17,7 @@ export function CrashScreen({ onRetry }: ErrorFallbackProps): ReactElement {
 
   return (
     <Screen>
-      <EmptyState icon="priority-high" title={startup.crashTitle} message={startup.crashMessage}>
+      <EmptyState headingLevel={1} icon="priority-high" title={startup.crashTitle} message={startup.crashMessage}>
         <Button label={common.retry} icon="refresh" variant="primary" onPress={onRetry} />
       </EmptyState>
     </Screen>
