@@ -39,7 +39,17 @@ function addDeviceStyles(): void {
   document.head.append(style);
 }
 
+/** The list disables its scrolling when a row is lifted. A browser would still cancel the touch that is under way. */
+function keepTouchDuringRowDrag(): void {
+  function handleTouchMove(event: TouchEvent): void {
+    const list = event.target instanceof Element && event.target.closest('[data-testid="task-list"]');
+    if (list && event.cancelable && getComputedStyle(list).overflowY === 'hidden') event.preventDefault();
+  }
+  addEventListener('touchmove', handleTouchMove, { passive: false });
+}
+
 export function emulateDeviceBehavior(): void {
   reportMovedViews();
   addDeviceStyles();
+  keepTouchDuringRowDrag();
 }

@@ -50,3 +50,9 @@ export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** Presses a button that opens the file chooser, and picks `files`, each `{ name, bytes }`. */
+export async function pickFiles(page, buttonName, ...files) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, buttonName).click()]);
+  await fileChooser.setFiles(files.map(({ name, bytes }) => ({ name, mimeType: '', buffer: bytes })));
+}

@@ -12,9 +12,19 @@ export function LoadErrorScreen({ cause }: { cause: 'readFailed' | 'newerFormat'
   return (
     <Screen>
       {cause === 'newerFormat' ? (
-        <EmptyState icon="system-update" title={startup.newerFormatTitle} message={startup.newerFormatMessage} />
+        <EmptyState
+          headingLevel={1}
+          icon="system-update"
+          title={startup.newerFormatTitle}
+          message={startup.newerFormatMessage}
+        />
       ) : (
-        <EmptyState icon="priority-high" title={startup.readFailedTitle} message={startup.readFailedMessage}>
+        <EmptyState
+          headingLevel={1}
+          icon="priority-high"
+          title={startup.readFailedTitle}
+          message={startup.readFailedMessage}
+        >
           <Button label={common.retry} icon="refresh" variant="primary" onPress={retry} />
         </EmptyState>
       )}

@@ -3,7 +3,7 @@ import type { FlatList, ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { flattenTree, type TaskNode } from '@/domain/task-tree';
+import type { TaskNode } from '@/domain/task-tree';
 import { useAppState } from '@/hooks/use-app-store';
 import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
@@ -23,10 +23,6 @@ function isLastInGroup(rows: readonly TaskNode[], index: number): boolean {
   return !rows[index + 1]?.task.parentId;
 }
 
-function getRowKey(node: TaskNode): string {
-  return node.task.id;
-}
-
 export function TaskList(): ReactElement {
   const { visibleTree, isFiltered, revealRequest } = useProjectView();
   const expandedTaskIds = useAppState((state) => state.settings.expandedTaskIds);
@@ -34,12 +30,14 @@ export function TaskList(): ReactElement {
   const paddingBottom = useContentBottomInset();
   const [paddingLeft, paddingRight] = isCompact ? [SPACING.md, SPACING.md] : [SPACING.xl, SPACING.lg];
   const layout = getRowLayout(useProjectPaneWidth() - paddingLeft - paddingRight, rowScale);
-  const { draggedTaskId, pendingTree, dropCount, handleDragStart, handleDragEnd, handleDrop } = useRowReordering();
-  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS).withTestId('task-list-pan'));
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
   const listRef = useRef<FlatList<TaskNode>>(null);
 
   const expandedIds = new Set(expandedTaskIds);
-  const rows = flattenTree(pendingTree ?? visibleTree, (parent) => isFiltered || expandedIds.has(parent.task.id));
+  const { rows, draggedTaskId, getRowKey, handleDragStart, handleDragEnd, handleDrop } = useRowReordering(
+    visibleTree,
+    (parent) => isFiltered || expandedIds.has(parent.task.id),
+  );
   const getItemLayout = createItemLayoutGetter(
     rows.map(
       ({ task }, index) =>
@@ -75,7 +73,6 @@ export function TaskList(): ReactElement {
       ref={listRef}
       testID="task-list"
       data={rows}
-      extraData={dropCount}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       getItemLayout={getItemLayout}
@@ -83,7 +80,7 @@ export function TaskList(): ReactElement {
       windowSize={5}
       panGesture={panGesture}
       onDragEnd={handleDragEnd}
-      onReorder={(event) => handleDrop(rows, event)}
+      onReorder={handleDrop}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingLeft, paddingRight, paddingBottom }}
     />

@@ -1,43 +1,43 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { applyChanges } from '@/domain/change-set';
 import { getTaskTree } from '@/domain/records';
 import { getDropSiblingIndex, reorderTask } from '@/domain/task-order';
-import type { TaskNode, TaskTree } from '@/domain/task-tree';
+import { flattenTree, type TaskNode, type TaskTree } from '@/domain/task-tree';
 import { useAppStore } from '@/hooks/use-app-store';
 
+/** Well after the list's 200 ms drop animation. */
+const DROP_TIMEOUT_MS = 600;
+
 interface RowReordering {
+  /** From a drop until its write ends, in the dropped order. */
+  rows: readonly TaskNode[];
   draggedTaskId: string | null;
-  /** The dropped order, from the drop until its write ends. */
-  pendingTree: TaskTree | null;
-  /** The list resets a row's position only when it renders again, which a drop that changes no order must also cause. */
-  dropCount: number;
+  /** Changes with each drop, because only a remount resets a row's position, also when the drop changes no order. */
+  getRowKey: (node: TaskNode) => string;
   handleDragStart: (taskId: string) => void;
   /** A worklet. */
-  handleDragEnd: () => void;
-  handleDrop: (rows: readonly TaskNode[], event: ReorderableListReorderEvent) => Promise<void>;
+  handleDragEnd: (event: ReorderableListReorderEvent) => void;
+  handleDrop: (event: ReorderableListReorderEvent) => Promise<void>;
 }
 
-/** The list resets its rows' positions on a drop, so the new order is shown at once and reverts if the write fails. */
-export function useRowReordering(): RowReordering {
+export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) => boolean): RowReordering {
   const { store, actions, services } = useAppStore();
   const [draggedTaskId, setDraggedTaskId] = useState<string | null>(null);
   const [pendingTree, setPendingTree] = useState<TaskTree | null>(null);
   const [dropCount, setDropCount] = useState(0);
+  const dropTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const rows = flattenTree(pendingTree ?? tree, isExpanded);
 
   function handleDragStart(taskId: string): void {
     services.haptics.play('selection');
     setDraggedTaskId(taskId);
   }
 
-  function handleDragEnd(): void {
-    'worklet';
-    scheduleOnRN(setDraggedTaskId, null);
-  }
-
-  async function handleDrop(rows: readonly TaskNode[], { from, to }: ReorderableListReorderEvent): Promise<void> {
+  async function handleDrop({ from, to }: ReorderableListReorderEvent): Promise<void> {
+    clearTimeout(dropTimeoutId.current);
     const task = rows[from]?.task;
     if (!task) return;
     const { records } = store.getState();
@@ -49,5 +49,17 @@ export function useRowReordering(): RowReordering {
     setPendingTree(null);
   }
 
-  return { draggedTaskId, pendingTree, dropCount, handleDragStart, handleDragEnd, handleDrop };
+  const endDrag = (event: ReorderableListReorderEvent): void => {
+    setDraggedTaskId(null);
+    // The list omits onReorder if the row is released exactly at its new position.
+    if (event.from !== event.to) dropTimeoutId.current = setTimeout(() => handleDrop(event), DROP_TIMEOUT_MS);
+  };
+
+  const handleDragEnd = (event: ReorderableListReorderEvent): void => {
+    'worklet';
+    scheduleOnRN(endDrag, event);
+  };
+
+  const getRowKey = (node: TaskNode): string => `${node.task.id}:${dropCount}`;
+  return { rows, draggedTaskId, getRowKey, handleDragStart, handleDragEnd, handleDrop };
 }

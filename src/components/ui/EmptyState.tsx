@@ -14,12 +14,14 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** 1 if the screen has no other title. */
+  headingLevel?: 1 | 2;
   /** Buttons, the primary one first. */
   children?: ReactNode;
 }
 
 /** Fills its parent. It is also the layout of full-screen errors. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, headingLevel = 2, children }: EmptyStateProps): ReactElement {
   const { isShort } = useWindowLayout();
   return (
     <ScrollView
@@ -28,7 +30,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
     >
       <Illustration icon={icon} />
       <View style={styles.details}>
-        <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.text}>
+        <AppText role="heading" aria-level={headingLevel} variant="cardTitle" style={styles.text}>
           {title}
         </AppText>
         {message !== undefined && (
