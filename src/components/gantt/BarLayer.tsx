@@ -15,7 +15,7 @@ interface BarLayerProps extends RowHandlers {
 /** Bars are clipped to the mounted days, because a view that spans years is costly to draw. */
 export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProps): ReactNode {
   const { timeline, mountedDays, rowScale } = layout;
-  return bars.map(({ row, top, range, labelPlacement, isLifted }) => {
+  return bars.map(({ row, top, range, labelPlacement, pinnedWidth, isLifted }) => {
     const span = getBarSpan(timeline, range, mountedDays);
     if (!span) return null;
     const completedRatio = row.progress ? row.progress.completedCount / row.progress.leafCount : 0;
@@ -29,6 +29,7 @@ export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProp
         completedWidth={getCompletedWidth(timeline, range, span, completedRatio)}
         rowScale={rowScale}
         labelPlacement={labelPlacement}
+        isContentPinned={pinnedWidth > 0}
         isLifted={isLifted}
         onOpenRow={onOpenRow}
         onCommitDrag={onCommitDrag}

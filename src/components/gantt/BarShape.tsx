@@ -50,9 +50,9 @@ export function BarShape({ row, width, height, completedWidth, content, style, t
   const color = colors[row.status];
 
   if (row.progress) {
-    const tint = mixColors(colors.card, color, SUMMARY_TINT_RATIO);
+    const remainderColor = row.status === 'inProgress' ? mixColors(colors.card, color, SUMMARY_TINT_RATIO) : color;
     return (
-      <View testID={testID} style={[styles.summary, { backgroundColor: tint }, style]}>
+      <View testID={testID} style={[styles.summary, { backgroundColor: remainderColor }, style]}>
         {completedWidth > 0 && <View style={{ width: completedWidth, backgroundColor: color }} />}
       </View>
     );

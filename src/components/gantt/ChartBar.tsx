@@ -23,6 +23,8 @@ interface ChartBarProps extends RowHandlers {
   completedWidth: number;
   rowScale: number;
   labelPlacement: LabelPlacement;
+  /** True while the viewport's edge shows the icon and the inner title. */
+  isContentPinned: boolean;
   /** True while a copy of the bar follows the finger. */
   isLifted: boolean;
 }
@@ -32,14 +34,14 @@ function ignoreLongPress(): void {}
 
 /** A bar in its touch target, which is wider than a short bar. */
 export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactElement {
-  const { row, top, left, width, completedWidth, rowScale, labelPlacement, isLifted, onOpenRow, onCommitDrag } = props;
+  const { row, top, left, width, completedWidth, rowScale, labelPlacement, isContentPinned, isLifted } = props;
+  const { onOpenRow, onCommitDrag } = props;
   const strings = useDictionary();
   const today = useAppState((state) => state.today);
   const padding = Math.max(TOUCH_TARGET_SIZE - width, 0) / 2;
   const labelInset = padding + width + OUTSIDE_LABEL_GAP;
   const dates = row.range ? strings.dates.formatRange(row.range) : strings.common.noDates;
-  const content =
-    isLifted || labelPlacement === 'pinned' ? 'none' : labelPlacement === 'inside' ? 'iconAndTitle' : 'icon';
+  const content = labelPlacement === 'inside' ? 'iconAndTitle' : 'icon';
   const hasOutsideLabel = !isLifted && (labelPlacement === 'before' || labelPlacement === 'after');
 
   return (
@@ -56,7 +58,7 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
         width={width}
         height={BAR_HEIGHT * rowScale}
         completedWidth={completedWidth}
-        content={content}
+        content={isLifted || isContentPinned ? 'none' : content}
         style={[{ width, marginLeft: padding }, isLifted && styles.liftedOrigin]}
       />
       {hasOutsideLabel && (

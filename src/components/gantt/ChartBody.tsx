@@ -5,13 +5,14 @@ import Animated from 'react-native-reanimated';
 
 import { isResizable } from '@/domain/gantt/drag';
 import type { IndexRange } from '@/domain/gantt/mounted-window';
-import type { ChartRow } from '@/domain/gantt/rows';
+import type { ChartRow, ItemRow } from '@/domain/gantt/rows';
 
 import { BarLayer } from './BarLayer';
 import type { ChartLayout } from './chart-layout';
 import { ChartGrid } from './ChartGrid';
 import { DragLabel } from './DragLabel';
 import { EdgeLayer } from './EdgeLayer';
+import { EdgeMarkerTargets } from './EdgeMarkerTargets';
 import { LiftedBar } from './LiftedBar';
 import { placeBars } from './placed-bars';
 import { ResizeHandles } from './ResizeHandles';
@@ -56,6 +57,11 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
   const { scrollRef: rowsRef, onScroll: onRowsScroll, scrollY } = rowScroll;
   const { tracker, activeDrag, selectedRowId, clearSelection } = barDrag;
 
+  function openRow(row: ItemRow): void {
+    clearSelection();
+    onOpenRow(row);
+  }
+
   const mountedRows = rows.slice(startIndex, endIndex);
   const liftGesture = useLiftGesture({
     isEnabled: onCommitDrag !== undefined,
@@ -97,7 +103,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                   isExpanded={isRowExpanded(row.id)}
                   isHighlighted={row.id === highlightedRowId || row.id === selectedRowId}
                   onSetExpanded={onSetRowExpanded}
-                  onOpenRow={onOpenRow}
+                  onOpenRow={openRow}
                   onCommitDrag={onCommitDrag}
                 />
               ),
@@ -127,7 +133,8 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                 style={StyleSheet.absoluteFill}
               />
             )}
-            <BarLayer bars={bars} layout={layout} onOpenRow={onOpenRow} onCommitDrag={onCommitDrag} />
+            <EdgeMarkerTargets bars={bars} layout={layout} scrollX={scrollX} onScrollToDay={scrollToDay} />
+            <BarLayer bars={bars} layout={layout} onOpenRow={openRow} onCommitDrag={onCommitDrag} />
             {selectedBar && isResizable(selectedBar.row) && (
               <ResizeHandles
                 rowId={selectedBar.row.id}
@@ -142,7 +149,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
             )}
             {activeDrag && <LiftedBar activeDrag={activeDrag} layout={layout} tracker={tracker} />}
           </TimelineScrollView>
-          <EdgeLayer bars={bars} layout={layout} onScrollToDay={scrollToDay} />
+          <EdgeLayer bars={bars} layout={layout} />
           {section?.row.kind === 'section' && (
             <SectionTitleRow
               rowId={section.row.id}

@@ -16,15 +16,16 @@ import { type ChartLayout, HEADER_HEIGHT } from './chart-layout';
 import { DayCell, PeriodCell } from './HeaderCells';
 
 const MIN_MONTH_AND_YEAR_WIDTH = 124;
-const MIN_UPPER_LABEL_WIDTH = 48;
+const MIN_MONTH_WIDTH = 36;
+const MIN_YEAR_WIDTH = 56;
 const TODAY_DOT_SIZE = 10;
 const MARKED_BAND_HEIGHT = 30;
 
 /** Returns the longest label of the period at `day` that fits `width`. */
 function getUpperLabel(day: number, unit: 'month' | 'year', width: number, { dates }: Dictionary): string {
-  if (width < MIN_UPPER_LABEL_WIDTH) return '';
-  if (unit === 'year') return dates.formatYear(day);
-  return width >= MIN_MONTH_AND_YEAR_WIDTH ? dates.formatMonthAndYear(day) : dates.formatMonth(day);
+  if (unit === 'year') return width >= MIN_YEAR_WIDTH ? dates.formatYear(day) : '';
+  if (width >= MIN_MONTH_AND_YEAR_WIDTH) return dates.formatMonthAndYear(day);
+  return width >= MIN_MONTH_WIDTH ? dates.formatMonth(day) : '';
 }
 
 interface ChartHeaderProps {
@@ -53,8 +54,25 @@ export function ChartHeader({ columnTitle, layout, scrollX, markedRange }: Chart
 
   function renderLowerCell(period: DayRange): ReactElement {
     const day = period.startDay;
-    const cellProps = { ...getSpan(timeline, period), rowScale, strings, showsHolidays };
-    if (lowerUnit !== 'day') return <PeriodCell key={day} {...cellProps} {...period} unit={lowerUnit} />;
+    const span = getSpan(timeline, period);
+    const cellProps = { ...span, rowScale, strings, showsHolidays };
+    if (lowerUnit !== 'day') {
+      // The timeline's ends can cut a period. A cut week has no label, which would seem to name the day below it.
+      const left = lowerUnit === 'week' ? span.left : Math.max(span.left, 0);
+      const width = Math.min(span.left + span.width, timeline.width) - left;
+      const hasLabel = left >= 0 && width >= Math.min(span.width - 1, MIN_YEAR_WIDTH * rowScale);
+      return (
+        <PeriodCell
+          key={day}
+          {...cellProps}
+          {...period}
+          left={left}
+          width={width}
+          unit={lowerUnit}
+          hasLabel={hasLabel}
+        />
+      );
+    }
     const isMarked = markedRange !== null && day >= markedRange.startDay && day <= markedRange.endDay;
     return <DayCell key={day} {...cellProps} day={day} isToday={day === today} isMarked={isMarked} />;
   }

@@ -103,16 +103,20 @@ function getPeriodLabel(day: EpochDay, unit: PeriodUnit, width: number, { dates 
   return unit === 'month' || unit === 'quarter' ? dates.formatMonth(day) : dates.formatYear(day);
 }
 
+interface PeriodCellProps extends CellProps, DayRange {
+  unit: PeriodUnit;
+  hasLabel: boolean;
+}
+
 /** A week, or a longer period in Fit. */
-export const PeriodCell = memo(function PeriodCell(props: CellProps & DayRange & { unit: PeriodUnit }): ReactElement {
-  const { startDay, endDay, unit, left, width, rowScale, strings, showsHolidays } = props;
+export const PeriodCell = memo(function PeriodCell(props: PeriodCellProps): ReactElement {
+  const { startDay, endDay, unit, hasLabel, left, width, rowScale, strings, showsHolidays } = props;
   const styles = useStyles();
   const range = { startDay, endDay };
   const hasHoliday =
     unit === 'week' && listPeriods(range, 'day').some((day) => getDayKind(day.startDay, showsHolidays) === 'holiday');
   const cellStyle = [styles.periodCell, { left, width, height: LOWER_ROW_HEIGHT * rowScale }];
-  // The timeline can start within its first period, whose label would then be cut.
-  const content = left >= 0 && (
+  const content = hasLabel && (
     <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.periodLabel}>
       {getPeriodLabel(startDay, unit, width / rowScale, strings)}
     </AppText>

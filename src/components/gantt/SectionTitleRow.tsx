@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,
-    borderBottomWidth: BORDER_WIDTH.thin,
+
     borderColor: colors.divider,
     backgroundColor: colors.nested,
   },

@@ -46,10 +46,10 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
     progress && strings.projects.completedCount(progress.completedCount, progress.leafCount),
     overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount),
   ].filter((detail) => typeof detail === 'string');
-  const startsGroup = !isNested && row.range !== null && top > 0;
+  const hasDivider = top > 0 && (!isNested || row.range === null);
 
   return (
-    <View style={[styles.row, { top, height }, startsGroup && styles.divider, isHighlighted && styles.highlight]}>
+    <View style={[styles.row, { top, height }, hasDivider && styles.divider, isHighlighted && styles.highlight]}>
       <Touchable
         aria-label={strings.gantt.joinDetails(details)}
         onPress={() => onOpenRow(row)}

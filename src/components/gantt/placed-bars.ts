@@ -1,5 +1,13 @@
 import type { DayRange } from '@/domain/dates';
-import { estimateTextWidth, getLabelPlacement, type LabelPlacement } from '@/domain/gantt/bar-layout';
+import {
+  BAR_ICON_SPACE,
+  type EdgeMarker,
+  estimateTextWidth,
+  getEdgeMarker,
+  getLabelPlacement,
+  getPinnedWidth,
+  type LabelPlacement,
+} from '@/domain/gantt/bar-layout';
 import type { ItemRow } from '@/domain/gantt/rows';
 import { shiftRange } from '@/domain/shift';
 
@@ -11,6 +19,9 @@ export interface PlacedBar {
   top: number;
   range: DayRange;
   labelPlacement: LabelPlacement;
+  /** Above 0 if the bar's icon and inner title stay at the viewport's left edge, in this width. */
+  pinnedWidth: number;
+  marker: EdgeMarker | null;
   isLifted: boolean;
 }
 
@@ -23,15 +34,20 @@ function getDisplayedRange(row: ItemRow, range: DayRange, activeDrag: ActiveDrag
 /** Lists the bars of `placedRows`, on screen or not. */
 export function placeBars(
   placedRows: readonly PlacedRow[],
-  { timeline, visibleDays, rowScale }: ChartLayout,
+  { timeline, visibleDays, viewportWidth, rowScale }: ChartLayout,
   activeDrag: ActiveDrag | null,
 ): PlacedBar[] {
-  return placedRows.flatMap(({ row, top }) => {
+  return placedRows.flatMap(({ row, top }): PlacedBar | [] => {
     if (row.kind === 'section' || !row.range) return [];
     const range = getDisplayedRange(row, row.range, activeDrag);
-    const labelPlacement = row.progress
-      ? 'none'
-      : getLabelPlacement(timeline, range, visibleDays, estimateTextWidth(row.title) * rowScale);
-    return { row, top, range, labelPlacement, isLifted: row === activeDrag?.row };
+    const isLifted = row === activeDrag?.row;
+    const bar = { row, top, range, isLifted, marker: isLifted ? null : getEdgeMarker(range, visibleDays) };
+    if (row.progress) return { ...bar, labelPlacement: 'none', pinnedWidth: 0 };
+    const pinnedWidth = Math.min(getPinnedWidth(timeline, range, visibleDays) ?? 0, viewportWidth);
+    return {
+      ...bar,
+      labelPlacement: getLabelPlacement(timeline, range, visibleDays, estimateTextWidth(row.title) * rowScale),
+      pinnedWidth: pinnedWidth >= BAR_ICON_SPACE ? pinnedWidth : 0,
+    };
   });
 }

@@ -68,6 +68,7 @@ export function useLiftGesture(options: LiftGestureOptions): PanGesture {
 /** Calls `onStep` at most once per pinch. `focalX` is relative to the view that has the gesture. */
 export function usePinchGesture(onStep: (isZoomingIn: boolean, focalX: number) => void): PinchGesture {
   const hasStepped = useSharedValue(false);
+  const focalX = useSharedValue(0);
   return Gesture.Pinch()
     .withTestId('gantt-pinch')
     .onTouchesDown(({ numberOfTouches }, stateManager) => {
@@ -75,11 +76,16 @@ export function usePinchGesture(onStep: (isZoomingIn: boolean, focalX: number) =
       // On Android a scroll view would take the touch, and cancel the pinch, before the span has changed enough.
       if (numberOfTouches === 2) stateManager.activate();
     })
-    .onUpdate(({ scale, focalX }) => {
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      'worklet';
+      // A touch is relative to the view on every platform, which the pinch's own focal point is not.
+      if (first && second) focalX.set((first.x + second.x) / 2);
+    })
+    .onUpdate(({ scale }) => {
       'worklet';
       if (hasStepped.get() || (scale < PINCH_STEP_FACTOR && scale > 1 / PINCH_STEP_FACTOR)) return;
       hasStepped.set(true);
-      scheduleOnRN(onStep, scale > 1, focalX);
+      scheduleOnRN(onStep, scale > 1, focalX.get());
     })
     .onFinalize(() => {
       'worklet';

@@ -1,11 +1,12 @@
-import { countDays, type DayRange } from '@/domain/dates';
+import type { DayRange, EpochDay } from '@/domain/dates';
 
+import { getPeriod } from './periods';
 import { clipRange, getSpan, type Span, type Timeline } from './timeline';
 
 export const MIN_BAR_WIDTH = 3;
 /** The space inside a bar that its padding and status icon take. */
 export const BAR_ICON_SPACE = 32;
-export const OUTSIDE_LABEL_GAP = 8;
+export const OUTSIDE_LABEL_GAP = 10;
 export const MAX_OUTSIDE_LABEL_WIDTH = 240;
 /** With this much room a title stays inside its bar, truncated if it is longer. */
 const MIN_TRUNCATED_LABEL_WIDTH = 200;
@@ -15,10 +16,18 @@ const NARROW_CHARACTER_WIDTH = 6.6;
 const WIDE_CHARACTER_WIDTH = 12;
 const FIRST_WIDE_CODE_POINT = 0x1100;
 
-/** `pinned` is inside the bar at the viewport's left edge, for a bar whose start is scrolled away. */
-export type LabelPlacement = 'inside' | 'pinned' | 'before' | 'after' | 'none';
+export type LabelPlacement = 'inside' | 'before' | 'after' | 'none';
 
-export type OffscreenSide = 'left' | 'right';
+type OffscreenSide = 'left' | 'right';
+
+/** Points to an off-screen bar from the viewport's edge. */
+export interface EdgeMarker {
+  side: OffscreenSide;
+  /** The bar's day that is nearest to the viewport. */
+  day: EpochDay;
+  /** True if `day` is in another year than the first visible day. */
+  hasYear: boolean;
+}
 
 export function estimateTextWidth(text: string): number {
   let width = 0;
@@ -49,6 +58,23 @@ export function getOffscreenSide(range: DayRange, visibleDays: DayRange): Offscr
   return range.startDay > visibleDays.endDay ? 'right' : null;
 }
 
+export function getEdgeMarker(range: DayRange, visibleDays: DayRange): EdgeMarker | null {
+  const side = getOffscreenSide(range, visibleDays);
+  if (!side) return null;
+  const day = side === 'left' ? range.endDay : range.startDay;
+  const visibleYear = getPeriod(visibleDays.startDay, 'year');
+  return { side, day, hasYear: day < visibleYear.startDay || day > visibleYear.endDay };
+}
+
+/**
+ * Returns the width from the viewport's left edge to the end of a bar whose start is scrolled away, or null if its
+ * start is visible. The first visible day can be partly scrolled away, so it does not count.
+ */
+export function getPinnedWidth(timeline: Timeline, range: DayRange, visibleDays: DayRange): number | null {
+  const isStartHidden = range.startDay <= visibleDays.startDay && range.endDay >= visibleDays.startDay;
+  return isStartHidden ? (range.endDay - visibleDays.startDay) * timeline.dayWidth : null;
+}
+
 export function getLabelPlacement(
   timeline: Timeline,
   range: DayRange,
@@ -57,13 +83,10 @@ export function getLabelPlacement(
 ): LabelPlacement {
   if (getOffscreenSide(range, visibleDays)) return 'none';
 
-  // The first visible day can be partly scrolled away, so it does not count as room.
-  const isStartHidden = range.startDay <= visibleDays.startDay;
-  const dayCount = isStartHidden ? range.endDay - visibleDays.startDay : countDays(range);
-  const innerWidth = dayCount * timeline.dayWidth - BAR_ICON_SPACE;
-  if (innerWidth >= Math.min(textWidth, MIN_TRUNCATED_LABEL_WIDTH)) return isStartHidden ? 'pinned' : 'inside';
-
   const { left, width } = getSpan(timeline, range);
+  const innerWidth = (getPinnedWidth(timeline, range, visibleDays) ?? width) - BAR_ICON_SPACE;
+  if (innerWidth >= Math.min(textWidth, MIN_TRUNCATED_LABEL_WIDTH)) return 'inside';
+
   const spaceAfter = timeline.width - left - width;
   const outsideWidth = Math.min(textWidth, MAX_OUTSIDE_LABEL_WIDTH) + OUTSIDE_LABEL_GAP;
   return spaceAfter >= outsideWidth || spaceAfter >= left ? 'after' : 'before';

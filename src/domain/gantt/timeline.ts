@@ -31,6 +31,8 @@ export interface Span {
 export interface ScrollAnchor {
   day: number;
   ratio: number;
+  /** Moves the position to the nearest one at which the viewport starts with a whole day. */
+  snapsToDay?: boolean;
 }
 
 export function clamp(value: number, min: number, max: number): number {
@@ -97,8 +99,9 @@ export function getDaysInSpan(timeline: Timeline, { left, width }: Span): DayRan
 
 /** Returns the whole-point scroll offset that comes closest to `anchor`. */
 export function getScrollOffset(timeline: Timeline, viewportWidth: number, anchor: ScrollAnchor): number {
-  const offset = Math.round(getDayX(timeline, anchor.day) - anchor.ratio * viewportWidth);
-  return clamp(offset, 0, timeline.width - viewportWidth);
+  const offset = getDayX(timeline, anchor.day) - anchor.ratio * viewportWidth;
+  const step = anchor.snapsToDay ? timeline.dayWidth : 1;
+  return clamp(Math.round(offset / step) * step, 0, timeline.width - viewportWidth);
 }
 
 /** Returns the anchor for the day that `viewport` shows at `ratio` of its width. */
@@ -108,13 +111,13 @@ export function createAnchor(timeline: Timeline, viewport: Span, ratio: number):
 
 /** Shows `day` left of the center, because what follows a day matters more than what precedes it. */
 export function createDayAnchor(day: EpochDay): ScrollAnchor {
-  return { day: day + 0.5, ratio: 0.3 };
+  return { day: day + 0.5, ratio: 0.3, snapsToDay: true };
 }
 
 /** The chart opens at today if today is within `barRange`, otherwise at the first bar. */
 export function createInitialAnchor(barRange: DayRange | null, today: EpochDay): ScrollAnchor {
   const showsToday = barRange === null || (today >= barRange.startDay && today <= barRange.endDay);
-  return showsToday ? createDayAnchor(today) : { day: barRange.startDay, ratio: 0.1 };
+  return showsToday ? createDayAnchor(today) : { day: barRange.startDay, ratio: 0.1, snapsToDay: true };
 }
 
 /** Returns the neighbor of `scale`, or `scale` itself at either end. */
