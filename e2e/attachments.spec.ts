@@ -128,9 +128,11 @@ test.describe('in the image viewer', () => {
     await page.mouse.dblclick(center.x, center.y, { delay: 30 });
     await expect.poll(getScale).toBeCloseTo(4);
 
-    await touchscreen.drag(center, offsetPoint(-300));
-
-    await expect.poll(async () => (await getCenter(image)).x).toBeLessThan(center.x - 200);
+    // The gallery enables panning again one render after the zoom animation ends, which the page does not expose.
+    await expect(async () => {
+      await touchscreen.drag(center, offsetPoint(-300));
+      expect((await getCenter(image)).x).toBeLessThan(center.x - 200);
+    }).toPass();
     await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
   });
 });

@@ -53,7 +53,8 @@ async function attachFiles(context: StoreContext, request: ImportRequest, files:
       try {
         storedFiles.push(await importFile(services, file));
       } catch (error) {
-        throw await toRefusal(error, file.name, services.fileStore);
+        // "Delete all data" also deletes the files that this import is reading.
+        if (hasTask(context, taskId)) throw await toRefusal(error, file.name, services.fileStore);
       }
       if (!hasTask(context, taskId)) return;
     }
