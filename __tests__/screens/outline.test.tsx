@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { enterText, launchProject, listRowIds, PHONE, press } from '../support/app';
+import { advanceTime, enterText, launchProject, listRowIds, PHONE, press } from '../support/app';
 import { createPlan } from '../support/plans';
 import { readStoredRecords, readStoredTask } from '../support/store';
 
@@ -55,6 +55,15 @@ test('the preview of 2,000 lines mounts only its first rows', async () => {
   await pasteOutline('Paint\n'.repeat(2_000));
   expect(screen.getByRole('button', { name: 'Add 2,000 tasks' })).toBeEnabled();
   expect(screen.getAllByText('Paint').length).toBeLessThan(100);
+});
+
+test('an edit to a long text is previewed after a pause', async () => {
+  await pasteOutline('Paint\n'.repeat(1_000));
+  await enterText('Outline', 'Paint\n'.repeat(1_001));
+  expect(screen.getByRole('button', { name: 'Add 1,000 tasks' })).toBeOnTheScreen();
+
+  await advanceTime(400);
+  expect(screen.getByRole('button', { name: 'Add 1,001 tasks' })).toBeOnTheScreen();
 });
 
 test('text past the line limit names the limit', async () => {

@@ -37,6 +37,21 @@ test.each([
   expect(parseTitles(`1. Paint\n    ${title}`)).toEqual(['Paint', `> ${title}`]);
 });
 
+test.each([
+  ['1 Design\n1.1 Sketch\n2 Build\n3 coats of paint', ['Design', '> Sketch', 'Build', '3 coats of paint']],
+  ['- 1.1 m board\n- 1.2 m board', ['1.1 m board', '1.2 m board']],
+])('a quantity that continues the numbering of %j is kept', (text, titles) => {
+  expect(parseTitles(text)).toEqual(titles);
+});
+
+test('a line without a number does not adopt the rest of a numbered list', () => {
+  expect(parseTitles('1. Design\nCall Sam\n2. Build')).toEqual(['Design', 'Call Sam', 'Build']);
+});
+
+test('a line of column names with commas is a task unless rows follow it', () => {
+  expect(parseTitles('Start, finish\nOrder')).toEqual(['Start, finish', 'Order']);
+});
+
 test('a checked box means Completed', () => {
   expect(parseTasks('- [x] Measure\n- [ ] Sketch\n- [X] Order')).toEqual([
     ['Measure', null, null, 'completed'],

@@ -118,6 +118,11 @@ test.each([
   expect(parseTitles(`${cell}\t2026-06-01\nNext\t2026-06-02`)).toEqual([title, 'Next']);
 });
 
+test('a column named 完了 that holds dates gives the end dates', () => {
+  const text = toSheetText(['工程', '担当', '開始', '完了'], ['設計', '佐藤', '2026/6/1', '2026/6/3']);
+  expect(parseTasks(text)).toEqual([['設計', '2026-06-01', '2026-06-03', 'notStarted']]);
+});
+
 test('a memo column keeps its line breaks', () => {
   const [entry] = parseOutline('Task\tNotes\nOrder\t"Oak\n2 doors"').entries;
   expect(entry.fields.memo).toBe('Oak\n2 doors');

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +17,7 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { OutlinePreview } from './OutlinePreview';
+import { usePreviewText } from './use-preview-text';
 
 const MAX_WIDTH = 920;
 /** The panes shrink from this height when the window or the keyboard leaves less. */
@@ -37,7 +38,8 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
   // Cleared at the next edit or cursor move, because a controlled selection would hold the cursor in place.
   const [requestedSelection, setRequestedSelection] = useState<TextRange>();
   const inputRef = useRef<TextInput>(null);
-  const previewedOutline = parseOutline(useDeferredValue(text));
+  const previewText = usePreviewText(text);
+  const previewedOutline = parseOutline(previewText);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -50,7 +52,7 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
   }
 
   async function saveOutline(): Promise<boolean> {
-    // The preview can be a keystroke behind.
+    // The preview can be behind the field.
     const outline = parseOutline(text);
     const firstTask = canAddOutline(outline) ? await addOutline(projectId, outline.entries) : null;
     if (firstTask) onAdded?.(firstTask.id);

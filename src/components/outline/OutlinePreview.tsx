@@ -14,7 +14,7 @@ import { SPACING } from '@/theme/metrics';
 import { OutlineHelp } from './OutlineHelp';
 import { OutlineErrorRow, OutlineTaskRow } from './OutlineRows';
 
-/** In viewport heights. Each keystroke renders every mounted row again, so few are mounted. */
+/** In viewport heights. Each edit renders every mounted row again, so few are mounted. */
 const RENDER_WINDOW_SIZE = 5;
 
 interface OutlinePreviewProps {

@@ -13,7 +13,7 @@ const PRESETS = [1, 3, DAYS_PER_WEEK, 2 * DAYS_PER_WEEK, 'other'] as const;
 
 type Preset = (typeof PRESETS)[number];
 
-export interface ShiftAmount {
+interface ShiftAmount {
   /** A number of days, or `other` for `countText` in `unit`. */
   preset: Preset;
   countText: string;

@@ -2,7 +2,7 @@ import { MAX_DATE, MIN_DATE } from '@/domain/limits';
 
 import type { DateErrorCode } from './outline-types';
 
-export type DateResult = { date: string; error?: undefined } | { date?: undefined; error: DateErrorCode };
+type DateResult = { date: string; error?: undefined } | { date?: undefined; error: DateErrorCode };
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 const MONTHS_PER_YEAR = 12;
@@ -11,6 +11,7 @@ const REIWA_YEAR_OFFSET = 2018;
 /** Longer text is not a date, and is not matched against the patterns. */
 const MAX_DATE_TEXT_LENGTH = 60;
 
+const DIGIT = /[\d０-９]/;
 const WEEKDAY =
   /[([](?:[月火水木金土日祝・曜]+|[a-z.]+)[)\]]|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?|[月火水木金土日]曜日?$/g;
 const TIME_OF_DAY = /[ t]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m|z|[+-]\d\d:?\d\d)?$/;
@@ -66,7 +67,7 @@ function parseNamedMonth(text: string): DateResult | null {
 
 /** Reads a cell as a YYYY-MM-DD date. A weekday and a time of day are ignored; the year and the order are never guessed. */
 export function parseDateText(cell: string): DateResult {
-  if (cell.length > MAX_DATE_TEXT_LENGTH) return { error: 'unreadableDate' };
+  if (cell.length > MAX_DATE_TEXT_LENGTH || !DIGIT.test(cell)) return { error: 'unreadableDate' };
   const text = cell
     .normalize('NFKC')
     .toLowerCase()

@@ -26,6 +26,7 @@ const PUNCTUATED_NUMBER =
   /^(?:[(（]?([\d０-９]{1,4}(?:[.．][\d０-９]{1,4})*)(?:[.．](?![\d０-９])|[)）])|[\u2460-\u2473])\s*/;
 /** "1", "1.2" and "1-2", which can also begin a title. Japanese text follows the number without a space. */
 const BARE_NUMBER = /^([\d０-９]{1,4}(?:[.．\-－][\d０-９]{1,4})*)(?:\s+|(?=[\u3040-\u9FFF]))/;
+const QUANTITY = /^\s*\d+ [a-z]/;
 const NUMBER_SEPARATOR = /[.-]/;
 
 /** Splits "1.2" or "１－２" into its parts. */
@@ -33,27 +34,31 @@ export function splitNumber(text: string): number[] {
   return text.normalize('NFKC').split(NUMBER_SEPARATOR).filter(Boolean).map(Number);
 }
 
-function findNumber(pattern: RegExp, line: string): string[] {
-  const number = pattern.exec(line.trim().replace(HEADING, '').replace(BULLET, ''))?.[1];
-  return number === undefined ? [] : [splitNumber(number).join('.')];
+/** Returns the number that begins `line` as "1.2", or an empty string. */
+function findNumber(pattern: RegExp, line: string): string {
+  return splitNumber(pattern.exec(line.trim().replace(HEADING, ''))?.[1] ?? '').join('.');
 }
 
 /**
- * Returns the bare numbers that belong to the note's numbering: "1.2" needs "1.1" and a parent or sibling, and "2" needs
- * "2.1" or such a "1". Any other bare number is part of its title, as in "3 coats of paint" and "1.5 hours".
+ * Returns the bare numbers that belong to the note's numbering. "1.2" needs "1.1" and a parent or sibling. "2" needs
+ * "2.1", or a numbered neighbor and a title that does not begin in lower case. Any other bare number is part of its
+ * title, as in "3 coats of paint" and "1.5 hours".
  */
 export function findOutlineNumbers(lines: readonly string[]): ReadonlySet<string> {
-  const bareNumbers = lines.flatMap((line) => findNumber(BARE_NUMBER, line));
-  const allNumbers = new Set([...bareNumbers, ...lines.flatMap((line) => findNumber(PUNCTUATED_NUMBER, line))]);
+  const allNumbers = new Set(lines.map((line) => findNumber(BARE_NUMBER, line) || findNumber(PUNCTUATED_NUMBER, line)));
   const outlineNumbers = new Set<string>();
-  for (const number of bareNumbers) {
+
+  function isOutlineNumber(number: string, line: string): boolean {
     const prefix = number.split('.').slice(0, -1).join('.');
-    const isOutlineNumber =
-      prefix === ''
-        ? [number, Number(number) + 1].some((parent) => allNumbers.has(`${parent}.1`)) ||
-          outlineNumbers.has(String(Number(number) - 1))
-        : allNumbers.has(`${prefix}.1`) && (allNumbers.has(prefix) || allNumbers.has(`${prefix}.2`));
-    if (isOutlineNumber) outlineNumbers.add(number);
+    if (prefix !== '')
+      return allNumbers.has(`${prefix}.1`) && (allNumbers.has(prefix) || allNumbers.has(`${prefix}.2`));
+    const hasNeighbor = outlineNumbers.has(`${Number(number) - 1}`) || allNumbers.has(`${Number(number) + 1}.1`);
+    return allNumbers.has(`${number}.1`) || (hasNeighbor && !QUANTITY.test(line));
+  }
+
+  for (const line of lines) {
+    const number = findNumber(BARE_NUMBER, line);
+    if (number !== '' && isOutlineNumber(number, line)) outlineNumbers.add(number);
   }
   return outlineNumbers;
 }
@@ -67,7 +72,7 @@ export function parseNoteLine(text: string, lineNumber: number, outlineNumbers: 
     return match;
   }
 
-  const hasOutlineNumber = findNumber(BARE_NUMBER, text).some((number) => outlineNumbers.has(number));
+  const hasOutlineNumber = outlineNumbers.has(findNumber(BARE_NUMBER, text));
   const heading = consumePrefix(HEADING);
   const bullet = consumePrefix(BULLET);
   const sectionMark = consumePrefix(SECTION_MARK);

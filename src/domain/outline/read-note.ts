@@ -20,12 +20,15 @@ function getIndentStep(lines: readonly NoteLine[]): number {
 /** Headings decide first, then indentation, then the kind of marker. */
 function nestLines(lines: readonly NoteLine[]): NestedLine[] {
   const indentStep = getIndentStep(lines);
+  // In a numbered list, a line without a number is a sibling of the numbered lines and not a heading over them.
+  const plainRank = lines[0]?.rank === RANK.number ? RANK.number : RANK.plain;
+  const getRank = (line: NoteLine): number => (line.rank === RANK.plain ? plainRank : line.rank);
   return assignDepths(lines, (line, ancestor) => {
     if (line.headingLevel !== null || ancestor.headingLevel !== null) {
       return (line.headingLevel ?? Infinity) > (ancestor.headingLevel ?? Infinity);
     }
     const indentDifference = line.indent - ancestor.indent;
-    return Math.abs(indentDifference) >= indentStep ? indentDifference > 0 : line.rank > ancestor.rank;
+    return Math.abs(indentDifference) >= indentStep ? indentDifference > 0 : getRank(line) > getRank(ancestor);
   });
 }
 

@@ -1,6 +1,6 @@
 import { isDateText } from './date-text';
 import { type ColumnRole, hasNoValue, parseColumnName, parseStatusText } from './keywords';
-import { countColumnNames, MAX_HEADER_ROW_COUNT, type SheetRow } from './sheet-rows';
+import { countColumnNames, getCell, MAX_HEADER_ROW_COUNT, type SheetRow } from './sheet-rows';
 
 /** The index of the column for each role. */
 export type SheetColumns = Partial<Record<ColumnRole, number>>;
@@ -61,12 +61,13 @@ export function mapHeaderColumns(header: SheetRow, rows: readonly SheetRow[]): S
   const columns: SheetColumns = {};
   header.cells.forEach((cell, index) => {
     const role = parseColumnName(cell);
-    if (role) columns[role] ??= index;
+    // "Completed" and "完了" head either statuses or end dates.
+    const hasEndDates = role === 'status' && rows.some((row) => isDateText(getCell(row, index)));
+    if (role) columns[hasEndDates ? 'end' : role] ??= index;
   });
-  if (columns.title !== undefined || columns.subtask !== undefined) return columns;
+  if (listTitleColumns(columns).length > 0) return columns;
 
   const title = findColumns(listColumnKinds(rows), 'text').find((index) => !Object.values(columns).includes(index));
-  if (columns.parent !== undefined) return title === columns.parent + 1 ? { ...columns, title } : columns;
   // In a sheet without any other text, "Description" names the titles.
   return title === undefined ? { ...columns, title: columns.memo, memo: undefined } : { ...columns, title };
 }

@@ -43,10 +43,14 @@ function isTabSeparatedRow(line: string): boolean {
   return otherCells.some((cell) => isDateText(cell) || parseStatusText(cell) !== undefined);
 }
 
-/** True if one of `lines` is a header, or if each has at least three cells and one of those is a date. */
+/** True if one of `lines` is a header above rows of several cells, or if each has at least three cells and one of those is a date. */
 function isTableWithDelimiter(lines: readonly string[], delimiter: string): boolean {
   const rows = lines.map((line) => line.replaceAll('"', '').split(delimiter));
-  if (rows.some((cells) => countColumnNames(cells) > 1)) return true;
+  const headerIndex = rows.findIndex((cells) => countColumnNames(cells) > 1);
+  if (headerIndex !== -1) {
+    const bodyRows = rows.slice(headerIndex + 1);
+    return bodyRows.filter((cells) => cells.length > 1).length > bodyRows.length / 2;
+  }
   return rows.every((cells) => cells.length > 2) && rows.flat().some((cell) => parseDateText(cell).date);
 }
 

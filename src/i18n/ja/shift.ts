@@ -21,7 +21,7 @@ export const shift: typeof en.shift = {
   includeCompleted: '完了したタスクも含める',
   taskCount: (count) => `${formatNumber(count)}件のタスクをずらします`,
   skippedCount: (count) => `完了した${formatNumber(count)}件はそのままです。`,
-  projectEnd: (date) => `全体の終了日は${date}になります。`,
+  projectEnd: (date) => `新しい全体の終了日：${date}`,
   sameProjectEnd: (date) => `全体の終了日は${date}のままです。`,
   noDatedTasks: '日付のあるタスクがありません。先にタスクの日付を設定してください。',
   onlyCompletedTasks: '対象はすべて完了しています。ずらすには、完了したタスクも含めてください。',
