@@ -6,7 +6,7 @@ import { commitChanges } from './commit-changes';
 import { importFile, type NamedFile } from './import-file';
 import { ImportRefusal, toRefusal } from './import-refusal';
 import type { StoreContext } from './store-context';
-import { deleteFiles } from './stored-files';
+import { deleteFiles, deleteTemporaryFiles } from './stored-files';
 
 export interface ImportProgress {
   completedCount: number;
@@ -79,6 +79,6 @@ export async function importSelection(context: StoreContext, request: ImportRequ
   } catch (error) {
     return hasTask(context, request.taskId) ? await toRefusal(error, null, fileStore) : null;
   } finally {
-    await fileStore.deleteTemporaryFiles().catch((error) => console.warn('Deleting temporary files failed:', error));
+    await deleteTemporaryFiles(fileStore);
   }
 }
