@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 
 import { DAMAGED_PDF_FILE, JPEG_FILE, LOCKED_PDF_FILE, PDF_FILE, PNG_FILE } from '../__tests__/fakes/picked-files';
 import { createEntries, createPlan } from '../__tests__/support/plans';
-import { createTouchscreen, getButton, getCenter, openPreview } from './support/preview';
+import { createTouchscreen, getButton, getCenter, openPreview, pickFiles } from './support/preview';
 
 const LONG_PRESS_MS = 600;
 
@@ -15,11 +15,6 @@ async function openTask(page) {
 async function launchTask(page, path = '/') {
   await openPreview(page, { entries: createEntries([createPlan([{ title: 'Demolition' }])]), path });
   await openTask(page);
-}
-
-async function pickFiles(page, buttonName, ...files) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, buttonName).click()]);
-  await fileChooser.setFiles(files.map(({ name, bytes }) => ({ name, mimeType: '', buffer: bytes })));
 }
 
 async function expectStorageFigure(page, expectedText) {

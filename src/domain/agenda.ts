@@ -6,7 +6,7 @@ import { listLeaves, type TaskNode, type TaskTree } from './task-tree';
 export const AGENDA_SECTIONS = ['overdue', 'today', 'upcoming'] as const;
 
 export type AgendaSection = (typeof AGENDA_SECTIONS)[number];
-export type AgendaCounts = Record<AgendaSection, number>;
+type AgendaCounts = Record<AgendaSection, number>;
 
 export interface AgendaItem {
   node: TaskNode;

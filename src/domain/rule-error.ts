@@ -1,4 +1,4 @@
-export type RuleErrorCode = 'recordNotFound' | 'dateOutOfRange' | 'endBeforeStart' | 'invalidChange';
+type RuleErrorCode = 'recordNotFound' | 'dateOutOfRange' | 'endBeforeStart' | 'invalidChange';
 
 /** A change that the rules reject. The store shows the message for `code` and writes nothing. */
 export class RuleError extends Error {

@@ -18,7 +18,7 @@ interface DatePatterns {
 
 type DayFormatter = (day: EpochDay) => string;
 
-export interface DateFormats {
+interface DateFormats {
   /** "Mar 4, 2025" */
   formatDate: DayFormatter;
   /** "Tuesday, March 4, 2025" */

@@ -6,7 +6,7 @@ export const FONT_FAMILIES = {
   semibold: { latin: 'Manrope-SemiBold', japanese: 'NotoSansJP-SemiBold' },
 } as const;
 
-export type FontWeight = keyof typeof FONT_FAMILIES;
+type FontWeight = keyof typeof FONT_FAMILIES;
 
 /** The limit on the system font scale for titles, badges, and text in rows of fixed height. */
 export const MAX_FONT_SCALE = 1.4;

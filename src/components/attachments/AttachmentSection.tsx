@@ -22,7 +22,7 @@ export function AttachmentSection({ taskId }: { taskId: string }): ReactElement 
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={3} variant="strongBody" style={styles.heading}>
+        <AppText role="heading" aria-level={2} variant="strongBody" style={styles.heading}>
           {strings.heading}
         </AppText>
         <AppText variant="caption" color="secondaryText">

@@ -20,7 +20,7 @@ export function getRowLayout(rowWidth: number, scale: number): RowLayout {
   return { isWide: rowWidth >= WIDE_MIN_WIDTH, hasBadgeLabel: rowWidth / scale >= BADGE_LABEL_MIN_WIDTH, scale };
 }
 
-export interface ItemLayout {
+interface ItemLayout {
   index: number;
   offset: number;
   length: number;

@@ -8,7 +8,7 @@ import { FONT_FAMILIES, getTextVariant, MAX_FONT_SCALE, TEXT_VARIANTS, type Text
 /** CJK symbols, kana and kanji, full-width forms, and the high surrogates of the supplementary kanji planes. */
 const JAPANESE_CHARACTER = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\uD840-\uD8BF]/;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Limits the system font scale, for text in a box of fixed size. */

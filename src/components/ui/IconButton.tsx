@@ -8,7 +8,7 @@ import { BUTTON_CONTENT_COLORS, type ButtonVariant, useButtonVariantStyles } fro
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
