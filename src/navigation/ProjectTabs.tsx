@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,13 +15,15 @@ import type { ProjectTabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<ProjectTabParams>();
 
-/** Applies the insets that the tab bar does not cover. */
-function TabFrame({ children }: { children: ReactNode }): ReactElement {
+/** Applies the insets that the tab bar does not cover. Tabs are transparent, so the inactive one is hidden. */
+function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const { isCompact } = useWindowLayout();
   const { top, left } = useSafeAreaInsets();
   const bottom = useBottomSafeInset();
+  const isActive = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
+  const insets = isCompact ? { paddingTop: top, paddingLeft: left } : { paddingTop: top, paddingBottom: bottom };
   return (
-    <View style={[styles.frame, { paddingTop: top }, isCompact ? { paddingLeft: left } : { paddingBottom: bottom }]}>
+    <View style={[styles.frame, insets, !isActive && styles.inactive]}>
       {children}
       {isCompact && <FloatingAddButton />}
     </View>
@@ -28,7 +31,6 @@ function TabFrame({ children }: { children: ReactNode }): ReactElement {
 }
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <ProjectTabBar {...props} />;
-const renderTabFrame = ({ children }: { children: ReactNode }): ReactElement => <TabFrame>{children}</TabFrame>;
 
 export function ProjectTabs({ initialTab }: { initialTab: keyof ProjectTabParams }): ReactElement {
   const { isCompact } = useWindowLayout();
@@ -37,7 +39,7 @@ export function ProjectTabs({ initialTab }: { initialTab: keyof ProjectTabParams
       initialRouteName={initialTab}
       backBehavior="none"
       tabBar={renderTabBar}
-      screenLayout={renderTabFrame}
+      screenLayout={({ route, children }) => <TabFrame routeKey={route.key}>{children}</TabFrame>}
       screenOptions={{
         title: 'Nidan',
         headerShown: false,
@@ -53,5 +55,6 @@ export function ProjectTabs({ initialTab }: { initialTab: keyof ProjectTabParams
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  inactive: { opacity: 0 },
   scene: { backgroundColor: 'transparent' },
 });

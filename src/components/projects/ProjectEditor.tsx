@@ -11,6 +11,7 @@ import type { OverlayProps } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useConfirmLeave } from '@/hooks/use-unsaved-changes';
 
+import { translateNameError } from './name-error';
 import { useConfirmProjectDeletion } from './use-confirm-project-deletion';
 
 const MAX_WIDTH = 600;
@@ -21,7 +22,8 @@ interface ProjectEditorProps extends OverlayProps {
 }
 
 export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactElement {
-  const { common, projects } = useDictionary();
+  const strings = useDictionary();
+  const { common, projects } = strings;
   const { actions, services } = useAppStore();
   const confirmLeave = useConfirmLeave();
   const confirmDeletion = useConfirmProjectDeletion();
@@ -79,10 +81,7 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
         text={name}
         onChangeText={setName}
         maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
-        error={
-          shownErrors?.name &&
-          (shownErrors.name === 'required' ? projects.nameRequired : common.tooLong(MAX_PROJECT_NAME_LENGTH))
-        }
+        error={translateNameError(shownErrors?.name, strings)}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={saveAndClose}

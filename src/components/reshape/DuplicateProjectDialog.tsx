@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SingleDateDialog } from '@/components/dates/SingleDateDialog';
+import { translateNameError } from '@/components/projects/name-error';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldError } from '@/components/ui/FieldError';
@@ -33,7 +34,8 @@ export function DuplicateProjectDialog({
   onDuplicated,
   onClose,
 }: DuplicateProjectDialogProps): ReactElement {
-  const { structure, projects, common, dates, errors } = useDictionary();
+  const strings = useDictionary();
+  const { structure, projects, common, dates, errors } = strings;
   const { duplicateProject } = useActions();
   const openOverlay = useOpenOverlay();
   const confirmLeave = useConfirmLeave();
@@ -49,7 +51,6 @@ export function DuplicateProjectDialog({
 
   const name = normalizeLine(nameText);
   const nameErrorCode = findFieldErrors(projectFieldsSchema, { name })?.name;
-  const nameError = nameErrorCode === 'required' ? projects.nameRequired : common.tooLong(MAX_PROJECT_NAME_LENGTH);
   const { range } = summarizeProject(getTaskTree(records, projectId));
   const copyRange = range && shiftRange(range, getCopyOffset(range, startDate));
   const isOutOfRange = copyRange !== null && !isWithinDateLimits(copyRange);
@@ -81,7 +82,7 @@ export function DuplicateProjectDialog({
         label={projects.name}
         text={nameText}
         maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
-        error={hasSubmitted && nameErrorCode ? nameError : undefined}
+        error={hasSubmitted ? translateNameError(nameErrorCode, strings) : undefined}
         returnKeyType="done"
         selectTextOnFocus
         onChangeText={setNameText}

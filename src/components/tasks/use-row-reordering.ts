@@ -13,7 +13,7 @@ const DROP_TIMEOUT_MS = 600;
 
 interface RowReordering {
   /** From a drop until its write ends, in the dropped order. */
-  rows: readonly TaskNode[];
+  rows: TaskNode[];
   draggedTaskId: string | null;
   /** Changes with each drop, because only a remount resets a row's position, also when the drop changes no order. */
   getRowKey: (node: TaskNode) => string;

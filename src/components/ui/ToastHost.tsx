@@ -47,7 +47,7 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
       role="status"
       entering={FADE_IN}
       exiting={FADE_OUT}
-      style={[styles.pill, { marginBottom }, !toast.actions && styles.passive]}
+      style={[styles.pill, { marginBottom }, toast.actions ? styles.interactive : styles.passive]}
     >
       {toast.isError && <Icon name="error-outline" color="onAction" />}
       <AppText color="onAction" isScaleLimited style={styles.message}>
@@ -87,12 +87,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     maxWidth: MAX_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     borderRadius: CONTROL_ROW_HEIGHT / 2,
     backgroundColor: colors.action,
     boxShadow: shadows.popover,
   },
+  interactive: { flexWrap: 'wrap' },
   passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.sm },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
