@@ -106,10 +106,11 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onOpen }:
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: SPACING.md + SPACING.xxs, padding: SPACING.xl },
-  header: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.xxxl },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.xxxl },
   names: { flex: 1 },
   datePill: {
     alignSelf: 'flex-start',
+    marginTop: 'auto',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { type ProjectSummary } from '@/domain/project-summary';
+import type { ProjectSummary } from '@/domain/project-summary';
 import { getProgressPercent } from '@/domain/status';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
@@ -28,7 +28,7 @@ export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): Rea
         {name}
       </AppText>
       {summary && (
-        <AppText variant="caption" color="secondaryText" isScaleLimited numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.summary}>
           {`${getProgressPercent(summary)}% · ${summary.range ? strings.dates.formatRange(summary.range) : strings.common.noDates}`}
         </AppText>
       )}
@@ -38,5 +38,6 @@ export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): Rea
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  summary: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   host: { flex: 1, flexDirection: 'row' },
   content: { flex: 1 },
   covered: { pointerEvents: 'none' },
-  composer: { position: 'absolute', alignItems: 'center', padding: SPACING.sm, pointerEvents: 'box-none' },
+  composer: { position: 'absolute', padding: SPACING.sm, pointerEvents: 'box-none' },
 });

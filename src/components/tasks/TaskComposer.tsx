@@ -18,12 +18,10 @@ import { useAppState, useAppStore, useDictionary } from '@/hooks/use-app-store';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useConfirmLeave, useScreenRemovalGuard } from '@/hooks/use-unsaved-changes';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 
 import { ComposerDates } from './ComposerDates';
 import { translateTaskErrors } from './field-errors';
-
-const MAX_WIDTH = 680;
 
 interface TaskComposerProps {
   target: TaskPosition;
@@ -118,11 +116,11 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   composer: {
-    width: '100%',
-    maxWidth: MAX_WIDTH,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
     borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.border,
     backgroundColor: colors.elevated,
     boxShadow: shadows.popover,
   },

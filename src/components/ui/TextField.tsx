@@ -68,15 +68,15 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {error !== undefined && <FieldError message={error} />}
-      {isNearLimit && (
-        <AppText
-          variant="caption"
-          color={characterCount > maxCharacterCount ? 'danger' : 'secondaryText'}
-          style={styles.counter}
-        >
-          {strings.common.characterCount(characterCount, maxCharacterCount)}
-        </AppText>
+      {(error !== undefined || isNearLimit) && (
+        <View style={styles.footer}>
+          <View style={styles.error}>{error !== undefined && <FieldError message={error} />}</View>
+          {isNearLimit && (
+            <AppText variant="caption" color={characterCount > maxCharacterCount ? 'danger' : 'secondaryText'}>
+              {strings.common.characterCount(characterCount, maxCharacterCount)}
+            </AppText>
+          )}
+        </View>
       )}
     </View>
   );
@@ -111,5 +111,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   focused: { borderColor: colors.text },
   invalidBox: { borderWidth: BORDER_WIDTH.thick, borderColor: colors.danger },
   invalidHeading: { borderBottomWidth: BORDER_WIDTH.thick, borderColor: colors.danger },
-  counter: { alignSelf: 'flex-end' },
+  footer: { flexDirection: 'row', gap: SPACING.sm },
+  error: { flex: 1 },
 }));

@@ -11,7 +11,7 @@ export const projects = {
   switchLanguage: 'JA, switch to Japanese',
   settings: 'Settings',
   emptyTitle: 'No projects yet',
-  emptyMessage: 'Break a goal into tasks and see it on a Gantt chart.',
+  emptyMessage: 'Break a goal into tasks and schedule them.',
   createProject: 'Create project',
   name: 'Name',
   namePlaceholder: 'For example, Kitchen renovation',

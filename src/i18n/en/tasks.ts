@@ -2,7 +2,7 @@ import { formatCount } from '@/i18n/numbers';
 
 export const tasks = {
   emptyTitle: 'No tasks yet – add your first task.',
-  emptyMessage: 'Type tasks one by one, or paste a list that you already have.',
+  emptyMessage: 'Type them in, or paste a list you have.',
   addTask: 'Add task',
   addSubtask: 'Add subtask',
   addSubtaskTo: (title: string) => `Add subtask to ${title}`,
