@@ -27,7 +27,7 @@ export const RESHAPE_SCENES = {
   async 'shift-undo-toast'(app) {
     await openTaskMenuItem(app, app.strings.shift.title);
     await app.press(app.strings.shift.apply);
-    await app.press(app.strings.common.close);
+    await app.page.getByTestId('task-detail').getByRole('button', { name: app.strings.common.close }).click();
   },
   'move-task': (app) => openTaskMenuItem(app, app.strings.structure.moveToParent),
   async 'duplicate-project'(app) {
