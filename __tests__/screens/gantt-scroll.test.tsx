@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchProject, press, TABLET_PORTRAIT } from '../support/app';
+import { advanceTime, enterText, launchProject, press, TABLET_PORTRAIT } from '../support/app';
 import {
   DAY_WIDTH,
   getBarBox,
@@ -162,6 +162,7 @@ async function addTask(title) {
   await press('Add task');
   await enterText('Title of the new task', title);
   await press('Add');
+  await advanceTime();
 }
 
 test('a task added on the chart scrolls into view', async () => {

@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, launchProject, press, setWindowSize } from './app';
+import { readStoredTask } from './store';
 
 export const DAY_WIDTH = 36;
 export const ROW_HEIGHT = 44;
@@ -12,6 +13,11 @@ const TOUCHES_MOVE_EVENT_TYPE = 2;
 
 /** What the native scroll views would report. */
 const scrollOffset = { x: 0, y: 0 };
+
+export function readDates(services, title) {
+  const { startDate, endDate } = readStoredTask(services, title);
+  return [startDate, endDate];
+}
 
 export function getChart() {
   return within(screen.getByTestId('gantt-chart'));

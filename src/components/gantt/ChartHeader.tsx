@@ -60,7 +60,8 @@ export function ChartHeader({ columnTitle, layout, scrollX, markedRange }: Chart
       // The timeline's ends can cut a period. A cut week has no label, which would seem to name the day below it.
       const left = lowerUnit === 'week' ? span.left : Math.max(span.left, 0);
       const width = Math.min(span.left + span.width, timeline.width) - left;
-      const hasLabel = left >= 0 && width >= Math.min(span.width - 1, MIN_YEAR_WIDTH * rowScale);
+      const minWidth = lowerUnit === 'month' || lowerUnit === 'quarter' ? MIN_MONTH_WIDTH : MIN_YEAR_WIDTH;
+      const hasLabel = left >= 0 && width >= Math.min(Math.floor(span.width), minWidth * rowScale);
       return (
         <PeriodCell
           key={day}

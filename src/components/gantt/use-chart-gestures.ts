@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +12,8 @@ import type { DragTracker } from './use-drag-tracker';
 
 /** The factor by which the fingers must spread or close to step the scale. */
 const PINCH_STEP_FACTOR = 1.3;
+/** On Android a scroll view would take the touch, and cancel the pinch, before the fingers have spread enough. */
+const ACTIVATES_PINCH_ON_TOUCH = Platform.OS === 'android';
 
 interface LiftGestureOptions {
   isEnabled: boolean;
@@ -73,8 +76,7 @@ export function usePinchGesture(onStep: (isZoomingIn: boolean, focalX: number) =
     .withTestId('gantt-pinch')
     .onTouchesDown(({ numberOfTouches }, stateManager) => {
       'worklet';
-      // On Android a scroll view would take the touch, and cancel the pinch, before the span has changed enough.
-      if (numberOfTouches === 2) stateManager.activate();
+      if (ACTIVATES_PINCH_ON_TOUCH && numberOfTouches === 2) stateManager.activate();
     })
     .onTouchesMove(({ allTouches: [first, second] }) => {
       'worklet';

@@ -3,7 +3,7 @@ import type { DayRange, EpochDay } from '@/domain/dates';
 import { getPeriod } from './periods';
 import { clipRange, getSpan, type Span, type Timeline } from './timeline';
 
-export const MIN_BAR_WIDTH = 3;
+const MIN_BAR_WIDTH = 3;
 /** The space inside a bar that its padding and status icon take. */
 export const BAR_ICON_SPACE = 32;
 export const OUTSIDE_LABEL_GAP = 10;

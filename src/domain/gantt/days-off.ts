@@ -1,7 +1,7 @@
 import type { DayRange } from '@/domain/dates';
 import { getDayKind } from '@/domain/holidays';
 
-export interface DaysOff extends DayRange {
+interface DaysOff extends DayRange {
   isHoliday: boolean;
 }
 

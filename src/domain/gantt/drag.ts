@@ -18,7 +18,7 @@ export interface Drag {
 }
 
 /** What a long press in a row can pick up. It is plain data, because the UI thread gets a copy. */
-export interface DragTarget {
+interface DragTarget {
   rowId: string;
   /** Null for an undated task. */
   barRange: DayRange | null;

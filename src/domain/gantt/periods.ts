@@ -6,7 +6,7 @@ const MONTH_COUNTS = { month: 1, quarter: 3, year: 12, fiveYears: 60, decade: 12
 export type PeriodUnit = 'day' | 'week' | keyof typeof MONTH_COUNTS;
 
 /** The units of the header's two rows. The grid has a line at the start of each `grid` period. */
-export interface HeaderUnits {
+interface HeaderUnits {
   upper: 'month' | 'year' | null;
   lower: PeriodUnit;
   grid: PeriodUnit;

@@ -5,7 +5,7 @@ export const gantt: typeof en.gantt = {
   scales: { day: '日', week: '週', fit: '全体' },
   taskColumn: 'タスク',
   projectColumn: 'プロジェクト',
-  emptyTitle: 'タスクに日付を設定すると、ここに表示されます。',
+  emptyTitle: 'タスクに日付を設定すると、\nここに表示されます。',
   unscheduled: (count) => `日付未設定 · ${formatNumber(count)}`,
   scheduleHint: '行を長押しして日付を設定',
   subtaskOf: (parentTitle) => `「${parentTitle}」のサブタスク`,
