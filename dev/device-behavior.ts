@@ -39,11 +39,17 @@ function addDeviceStyles(): void {
   document.head.append(style);
 }
 
-/** The list disables its scrolling when a row is lifted. A browser would still cancel the touch that is under way. */
-function keepTouchDuringRowDrag(): void {
+/** A lifted row disables its list's scrolling, and a lifted bar has its own view. */
+function isDragging(): boolean {
+  const list = document.querySelector('[data-testid="task-list"]');
+  const isRowLifted = list !== null && getComputedStyle(list).overflowY === 'hidden';
+  return isRowLifted || document.querySelector('[data-testid="gantt-lifted-bar"]') !== null;
+}
+
+/** On a device, a drag keeps its touch. A browser would start to scroll and cancel it. */
+function keepTouchDuringDrag(): void {
   function handleTouchMove(event: TouchEvent): void {
-    const list = event.target instanceof Element && event.target.closest('[data-testid="task-list"]');
-    if (list && event.cancelable && getComputedStyle(list).overflowY === 'hidden') event.preventDefault();
+    if (event.cancelable && isDragging()) event.preventDefault();
   }
   addEventListener('touchmove', handleTouchMove, { passive: false });
 }
@@ -51,5 +57,5 @@ function keepTouchDuringRowDrag(): void {
 export function emulateDeviceBehavior(): void {
   reportMovedViews();
   addDeviceStyles();
-  keepTouchDuringRowDrag();
+  keepTouchDuringDrag();
 }

@@ -19,11 +19,12 @@ const SHEET_SCALE = 0.55;
 /** Reaches the scene once, then resizes the window and switches the theme, as a user can. */
 async function captureLanguage(browser, name, language) {
   const page = await browser.newPage({ locale: LOCALES[language] });
-  // A toast stays for the whole series.
+  // A toast stays for the whole series. The clock replaces setTimeout too, so it is installed first.
+  await page.clock.install();
   await page.addInitScript(() => {
-    const setTimeoutOnce = window.setTimeout;
+    const originalSetTimeout = window.setTimeout;
     window.setTimeout = (callback, delay, ...args) =>
-      setTimeoutOnce(callback, delay === 5000 ? 600_000 : delay, ...args);
+      originalSetTimeout(callback, delay === 5000 ? 600_000 : delay, ...args);
   });
   await SCENES[name](createDriver(page, language));
   await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });

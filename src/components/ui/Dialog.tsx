@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
   },
-  shortHeader: { paddingTop: 0 },
+  shortHeader: { paddingTop: SPACING.xs },
   title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
   shrinkable: { flexShrink: 1 },
