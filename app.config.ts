@@ -15,7 +15,7 @@ const PHOTO_PERMISSION_TEXT = {
 };
 
 /** iOS finds a font by the PostScript name inside its file. Android needs each file registered under that name. */
-const TEXT_FONTS = [
+const FONTS = [
   { family: 'Manrope-Light', weight: 300, path: '@expo-google-fonts/manrope/300Light/Manrope_300Light.ttf' },
   { family: 'Manrope-Regular', weight: 400, path: '@expo-google-fonts/manrope/400Regular/Manrope_400Regular.ttf' },
   { family: 'Manrope-Medium', weight: 500, path: '@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf' },
@@ -30,17 +30,12 @@ const TEXT_FONTS = [
     weight: 600,
     path: '@expo-google-fonts/noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold.ttf',
   },
+  {
+    family: 'MaterialIcons-Regular',
+    weight: 400,
+    path: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf',
+  },
 ];
-
-/**
- * Unless its family is registered, @expo/vector-icons copies this font to the cache on Android, which fails on a full
- * disk. On iOS it opens the file inside the app bundle.
- */
-const ANDROID_ICON_FONT = {
-  family: 'material',
-  weight: 400,
-  path: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf',
-};
 
 /** Libraries and Expo's template add these. A development build needs some of them to reach Metro. */
 const RELEASE_BLOCKED_PERMISSIONS = [
@@ -95,9 +90,9 @@ const config: ExpoConfig = {
     [
       'expo-font',
       {
-        ios: { fonts: TEXT_FONTS.map((font) => font.path) },
+        ios: { fonts: FONTS.map((font) => font.path) },
         android: {
-          fonts: [...TEXT_FONTS, ANDROID_ICON_FONT].map(({ family, weight, path }) => ({
+          fonts: FONTS.map(({ family, weight, path }) => ({
             fontFamily: family,
             fontDefinitions: [{ path, weight }],
           })),

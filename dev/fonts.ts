@@ -7,7 +7,7 @@ import { NotoSansJP_600SemiBold } from '@expo-google-fonts/noto-sans-jp/600SemiB
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { loadAsync } from 'expo-font';
 
-import { FONT_FAMILIES } from '@/theme/typography';
+import { FONT_FAMILIES, ICON_FONT_FAMILY } from '@/theme/typography';
 
 /** A device build embeds these fonts. A browser has to load them before the first render. */
 export function loadFonts(): Promise<void> {
@@ -18,6 +18,6 @@ export function loadFonts(): Promise<void> {
     [FONT_FAMILIES.semibold.latin]: Manrope_600SemiBold,
     [FONT_FAMILIES.regular.japanese]: NotoSansJP_400Regular,
     [FONT_FAMILIES.semibold.japanese]: NotoSansJP_600SemiBold,
-    ...MaterialIcons.font,
+    [ICON_FONT_FAMILY]: MaterialIcons.font[MaterialIcons.getFontFamily()],
   });
 }

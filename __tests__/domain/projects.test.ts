@@ -1,6 +1,7 @@
 import { toDayRange, toEpochDay } from '@/domain/dates';
 import { sortProjects } from '@/domain/project-rules';
-import { countOverdueTasks, summarizeProject } from '@/domain/project-summary';
+import { countOverdueTasks } from '@/domain/agenda';
+import { summarizeProject } from '@/domain/project-summary';
 import { buildTaskTree } from '@/domain/task-tree';
 
 import { createPlan } from '../support/plans';

@@ -1,7 +1,6 @@
-import { compareStrings, memoizeByIdentity } from './collections';
-import { DAYS_PER_WEEK, type DayRange, type EpochDay } from './dates';
-import type { Records } from './records';
-import { listLeaves, type TaskNode, type TaskTree } from './task-tree';
+import { compareStrings, memoizeByIdentityAndKey, sumBy } from './collections';
+import { DAYS_PER_WEEK, type EpochDay } from './dates';
+import { isUnfinished, listLeaves, type TaskNode, type TaskTree } from './task-tree';
 
 export const AGENDA_SECTIONS = ['overdue', 'today', 'upcoming'] as const;
 
@@ -16,37 +15,48 @@ export interface AgendaItem {
 }
 
 /** Ignores the status, so that a task keeps its position when it is completed. */
-function createAgendaItem(node: TaskNode, { startDay, endDay }: DayRange, today: EpochDay): AgendaItem | null {
+function createAgendaItem(node: TaskNode, today: EpochDay): AgendaItem | null {
+  if (!node.range) return null;
+  const { startDay, endDay } = node.range;
   if (node.task.endDate !== null && endDay < today) return { node, section: 'overdue', sortDay: endDay };
   if (startDay <= today) return { node, section: 'today', sortDay: endDay };
   return startDay <= today + DAYS_PER_WEEK ? { node, section: 'upcoming', sortDay: startDay } : null;
 }
 
-const getItemsByDay = memoizeByIdentity((_tree: TaskTree) => new Map<EpochDay, AgendaItem[]>());
+const listParentItems = memoizeByIdentityAndKey((parent: TaskNode, today: EpochDay) =>
+  listLeaves([parent]).flatMap((leaf) => createAgendaItem(leaf, today) ?? []),
+);
 
-/** Cached per tree and day, so a change in one project recomputes only that project's items. */
-function listProjectItems(tree: TaskTree, today: EpochDay): AgendaItem[] {
-  const itemsByDay = getItemsByDay(tree);
-  const items =
-    itemsByDay.get(today) ??
-    listLeaves(tree).flatMap((leaf) => (leaf.range && createAgendaItem(leaf, leaf.range, today)) ?? []);
-  itemsByDay.set(today, items);
-  return items;
-}
-
-/** Lists the leaf tasks of all projects whose dates fall in a section, Completed ones included. */
-export function listAgendaItems(trees: Records['treesByProjectId'], today: EpochDay): AgendaItem[] {
-  return [...trees.values()].flatMap((tree) => listProjectItems(tree, today));
-}
-
-export function isUnfinished({ node }: AgendaItem): boolean {
-  return node.status !== 'completed';
-}
-
-export function countUnfinishedItems(items: readonly AgendaItem[]): AgendaCounts {
+const countParentTasks = memoizeByIdentityAndKey((parent: TaskNode, today: EpochDay) => {
   const counts: AgendaCounts = { overdue: 0, today: 0, upcoming: 0 };
-  for (const item of items) if (isUnfinished(item)) counts[item.section] += 1;
+  for (const { node, section } of listParentItems(parent, today)) if (isUnfinished(node)) counts[section] += 1;
   return counts;
+});
+
+function sumCounts(allCounts: readonly AgendaCounts[]): AgendaCounts {
+  return {
+    overdue: sumBy(allCounts, (counts) => counts.overdue),
+    today: sumBy(allCounts, (counts) => counts.today),
+    upcoming: sumBy(allCounts, (counts) => counts.upcoming),
+  };
+}
+
+const countProjectTasks = memoizeByIdentityAndKey((tree: TaskTree, today: EpochDay) =>
+  sumCounts(tree.map((parent) => countParentTasks(parent, today))),
+);
+
+/** Counts the unfinished leaf tasks of `trees` by section. A change recounts only the subtasks of one parent. */
+export function countAgendaTasks(trees: Iterable<TaskTree>, today: EpochDay): AgendaCounts {
+  return sumCounts([...trees].map((tree) => countProjectTasks(tree, today)));
+}
+
+export function countOverdueTasks(tree: TaskTree, today: EpochDay): number {
+  return countProjectTasks(tree, today).overdue;
+}
+
+/** Lists the leaf tasks whose dates fall in a section, Completed ones included. */
+export function listAgendaItems(trees: Iterable<TaskTree>, today: EpochDay): AgendaItem[] {
+  return [...trees].flat().flatMap((parent) => listParentItems(parent, today));
 }
 
 /** Orders by date, then by project. The sort is stable, so tasks of one project keep their set order. */

@@ -15,10 +15,32 @@ export function memoizeByIdentity<Input extends object, Result>(
 ): (input: Input) => Result {
   const results = new WeakMap<Input, Result>();
   return (input) => {
-    const result = results.get(input) ?? compute(input);
-    results.set(input, result);
+    let result = results.get(input);
+    if (result === undefined) {
+      result = compute(input);
+      results.set(input, result);
+    }
     return result;
   };
+}
+
+/** Like `memoizeByIdentity`, with a second argument. It keeps the result for the latest `key` only. */
+export function memoizeByIdentityAndKey<Input extends object, Key, Result>(
+  compute: (input: Input, key: Key) => Result,
+): (input: Input, key: Key) => Result {
+  const entries = new WeakMap<Input, { key: Key; result: Result }>();
+  return (input, key) => {
+    let entry = entries.get(input);
+    if (!entry || entry.key !== key) {
+      entry = { key, result: compute(input, key) };
+      entries.set(input, entry);
+    }
+    return entry.result;
+  };
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function compareStrings(left: string, right: string): number {

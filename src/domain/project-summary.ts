@@ -1,8 +1,8 @@
-import { memoizeByIdentity } from './collections';
-import { type DayRange, type EpochDay, mergeRanges } from './dates';
-import { deriveParentStatus, type Progress } from './status';
+import { memoizeByIdentity, sumBy } from './collections';
+import { type DayRange, mergeRanges } from './dates';
 import type { TaskStatus } from './schemas';
-import { countOverdueDays, listLeaves, type TaskTree } from './task-tree';
+import { deriveParentStatus, type Progress } from './status';
+import { listLeaves, type TaskNode, type TaskTree } from './task-tree';
 
 export interface ProjectSummary extends Progress {
   status: TaskStatus;
@@ -10,20 +10,20 @@ export interface ProjectSummary extends Progress {
   inProgressCount: number;
 }
 
-const getLeaves = memoizeByIdentity(listLeaves);
+const countLeavesByStatus = memoizeByIdentity((parent: TaskNode) => {
+  const counts: Record<TaskStatus, number> = { notStarted: 0, inProgress: 0, completed: 0 };
+  for (const leaf of listLeaves([parent])) counts[leaf.status] += 1;
+  return counts;
+});
 
-/** Cached per tree, so a change in one project recomputes only that project's summary. */
+/** Cached per tree and per parent task, so a change recounts only the subtasks of one parent. */
 export const summarizeProject = memoizeByIdentity((tree: TaskTree): ProjectSummary => {
-  const leaves = getLeaves(tree);
+  const statusCounts = tree.map(countLeavesByStatus);
   return {
     status: deriveParentStatus(tree.map((parent) => parent.status)),
     range: mergeRanges(tree.map((parent) => parent.range)),
-    leafCount: leaves.length,
-    completedCount: leaves.filter((leaf) => leaf.status === 'completed').length,
-    inProgressCount: leaves.filter((leaf) => leaf.status === 'inProgress').length,
+    leafCount: sumBy(tree, (parent) => parent.subtaskProgress?.leafCount ?? 1),
+    completedCount: sumBy(statusCounts, (counts) => counts.completed),
+    inProgressCount: sumBy(statusCounts, (counts) => counts.inProgress),
   };
 });
-
-export function countOverdueTasks(tree: TaskTree, today: EpochDay): number {
-  return getLeaves(tree).filter((leaf) => countOverdueDays(leaf, today) > 0).length;
-}

@@ -1,6 +1,7 @@
+import { memoizeByIdentity } from './collections';
 import { RuleError } from './rule-error';
 import type { Attachment, Project, Task } from './schemas';
-import { EMPTY_TREE, type TaskNode, type TaskTree } from './task-tree';
+import { EMPTY_TREE, getLeafNode, type TaskNode, type TaskTree } from './task-tree';
 
 /** Every record by id. */
 export interface RecordMaps {
@@ -35,15 +36,18 @@ export function getTaskTree(records: Records, projectId: string): TaskTree {
   return records.treesByProjectId.get(projectId) ?? EMPTY_TREE;
 }
 
+const indexParents = memoizeByIdentity((tree: TaskTree) => new Map(tree.map((node) => [node.task.id, node])));
+
 /** Returns the subtasks of `parentId`, or the project's parent tasks if it is null. */
 export function getChildNodes(records: Records, projectId: string, parentId: string | null): TaskTree {
   const tree = getTaskTree(records, projectId);
-  return parentId === null ? tree : (tree.find((node) => node.task.id === parentId)?.subtasks ?? EMPTY_TREE);
+  return parentId === null ? tree : (indexParents(tree).get(parentId)?.subtasks ?? EMPTY_TREE);
 }
 
 export function findTaskNode(records: Records, taskId: string): TaskNode | undefined {
   const task = records.tasks.get(taskId);
-  return task && getChildNodes(records, task.projectId, task.parentId).find((node) => node.task === task);
+  if (!task) return undefined;
+  return task.parentId === null ? indexParents(getTaskTree(records, task.projectId)).get(taskId) : getLeafNode(task);
 }
 
 export function getTaskNode(records: Records, taskId: string): TaskNode {

@@ -12,7 +12,7 @@ import {
 import { getTaskNode, getTaskTree, type Records } from './records';
 import { RuleError } from './rule-error';
 import { updateTask } from './task-rules';
-import { flattenTree, type TaskNode, type TaskTree } from './task-tree';
+import { isUnfinished, flattenTree, type TaskNode, type TaskTree } from './task-tree';
 
 /** `taskAndLater` is the task and every task that starts on or after its first day. */
 export type ShiftScope = 'task' | 'taskAndLater' | 'project';
@@ -44,10 +44,6 @@ function listDatedNodes(tree: TaskTree): DatedNode[] {
 
 function listNodesFrom(tree: TaskTree, firstDay: EpochDay): DatedNode[] {
   return listDatedNodes(tree).filter((node) => node.range.startDay >= firstDay);
-}
-
-function isUnfinished(node: TaskNode): boolean {
-  return node.status !== 'completed';
 }
 
 function listNodesInScope(records: Records, { projectId, taskId, scope }: ShiftRequest): DatedNode[] {

@@ -1,4 +1,5 @@
 import type { TaskFields } from './schemas';
+import { isLeaf, type TaskNode } from './task-tree';
 import { normalizeLine } from './text';
 
 export type TaskEdits = Partial<TaskFields>;
@@ -13,10 +14,14 @@ export function getEffectiveEdits(task: TaskFields, edits: TaskEdits): TaskEdits
   return filterEdits(normalizedEdits, (field) => normalizedEdits[field] !== task[field]);
 }
 
-/** Drops the edits that a later change by a badge or on the chart replaces. The two dates count as one value. */
-export function dropSupersededEdits(edits: TaskEdits, oldTask: TaskFields, newTask: TaskFields): TaskEdits {
-  const hasNewDates = oldTask.startDate !== newTask.startDate || oldTask.endDate !== newTask.endDate;
-  return filterEdits(edits, (field) =>
-    field === 'startDate' || field === 'endDate' ? !hasNewDates : oldTask[field] === newTask[field],
-  );
+/**
+ * Drops the edits that a later change replaces: one by a badge or on the chart, or a subtask that makes the field derived.
+ * The two dates count as one value.
+ */
+export function dropSupersededEdits(edits: TaskEdits, oldTask: TaskFields, node: TaskNode): TaskEdits {
+  const { task } = node;
+  const keepsDates = !node.hasDerivedRange && oldTask.startDate === task.startDate && oldTask.endDate === task.endDate;
+  const keepsStatus = isLeaf(node) && oldTask.status === task.status;
+  const isKept = { title: true, memo: true, status: keepsStatus, startDate: keepsDates, endDate: keepsDates };
+  return filterEdits(edits, (field) => isKept[field]);
 }

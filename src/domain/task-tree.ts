@@ -21,7 +21,7 @@ export type TaskTree = readonly TaskNode[];
 
 export const EMPTY_TREE: TaskTree = [];
 
-const getLeafNode = memoizeByIdentity((task: Task): TaskNode => ({
+export const getLeafNode = memoizeByIdentity((task: Task): TaskNode => ({
   task,
   status: task.status,
   range: toDayRange(task),
@@ -84,6 +84,20 @@ export function listTasks(tree: TaskTree): Task[] {
 
 export function isLeaf(node: TaskNode): boolean {
   return node.subtaskProgress === null;
+}
+
+export function isUnfinished(node: TaskNode): boolean {
+  return node.status !== 'completed';
+}
+
+/** True if both trees have the same tasks in the same positions. */
+export function hasSameStructure(left: TaskTree, right: TaskTree): boolean {
+  if (left === right) return true;
+  if (left.length !== right.length) return false;
+  return left.every((node, index) => {
+    const other = right[index];
+    return node === other || (node.task.id === other?.task.id && hasSameStructure(node.subtasks, other.subtasks));
+  });
 }
 
 export function listLeaves(tree: TaskTree): TaskNode[] {

@@ -77,11 +77,12 @@ test('a filtered parent still moves the subtasks that the filter hides', () => {
   expect(getMovableRange(rows[0])).toEqual(toDayRange({ startDate: '2026-06-01', endDate: '2026-06-05' }));
 });
 
-test('projects are listed by first day with their dated parent tasks', () => {
+test('projects are listed by first day with their parent tasks', () => {
   expect(listTitles(listProjectRows(records, SECTION_ID, expandAll))).toEqual([
     'Trip',
     'Fly',
     'Kitchen renovation',
+    'Someday',
     'Design',
     'Build',
     'Unscheduled 1',

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, type DayRange, type EpochDay, getWeekdayIndex, MILLISECONDS_PER_DAY } from '@/domain/dates';
+import { getFirstDayOfMonth, toMonthIndex } from '@/domain/months';
 
-const MONTHS_PER_YEAR = 12;
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12, fiveYears: 60, decade: 120, halfCentury: 600 };
 
 export type PeriodUnit = 'day' | 'week' | keyof typeof MONTH_COUNTS;
@@ -32,11 +32,6 @@ export function getDayOfMonth(day: EpochDay): number {
   return new Date(day * MILLISECONDS_PER_DAY).getUTCDate();
 }
 
-/** `monthNumber` counts months from January of year 0. */
-function getFirstDayOfMonth(monthNumber: number): EpochDay {
-  return Date.UTC(Math.floor(monthNumber / MONTHS_PER_YEAR), monthNumber % MONTHS_PER_YEAR) / MILLISECONDS_PER_DAY;
-}
-
 /** Returns the calendar period that contains `day`. Weeks start on Monday. */
 export function getPeriod(day: EpochDay, unit: PeriodUnit): DayRange {
   if (unit === 'day') return { startDay: day, endDay: day };
@@ -44,12 +39,11 @@ export function getPeriod(day: EpochDay, unit: PeriodUnit): DayRange {
     const startDay = day - getWeekdayIndex(day);
     return { startDay, endDay: startDay + DAYS_PER_WEEK - 1 };
   }
-  const date = new Date(day * MILLISECONDS_PER_DAY);
-  const monthNumber = date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
-  const firstMonthNumber = monthNumber - (monthNumber % MONTH_COUNTS[unit]);
+  const monthIndex = toMonthIndex(day);
+  const firstMonthIndex = monthIndex - (monthIndex % MONTH_COUNTS[unit]);
   return {
-    startDay: getFirstDayOfMonth(firstMonthNumber),
-    endDay: getFirstDayOfMonth(firstMonthNumber + MONTH_COUNTS[unit]) - 1,
+    startDay: getFirstDayOfMonth(firstMonthIndex),
+    endDay: getFirstDayOfMonth(firstMonthIndex + MONTH_COUNTS[unit]) - 1,
   };
 }
 

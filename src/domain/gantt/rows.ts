@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '@/domain/collections';
+import { memoizeByIdentity, memoizeByIdentityAndKey } from '@/domain/collections';
 import type { DayRange } from '@/domain/dates';
 import { summarizeProject } from '@/domain/project-summary';
 import { getTaskTree, type Records } from '@/domain/records';
@@ -36,8 +36,8 @@ export type ChartRow = ItemRow | SectionRow;
 /** A top-level row with the rows that it contributes. */
 interface RowGroup {
   head: ItemRow;
-  datedChildren: readonly ItemRow[];
-  undatedChildren: readonly ItemRow[];
+  nestedRows: readonly ItemRow[];
+  unscheduledRows: readonly ItemRow[];
 }
 
 type IsExpanded = (rowId: string) => boolean;
@@ -74,45 +74,38 @@ const getTaskGroup = memoizeByIdentity((parent: TaskNode): RowGroup => {
   const undatedSubtasks = parent.subtasks.filter((subtask) => !isDated(subtask));
   return {
     head: createTaskRow(parent, false),
-    datedChildren: parent.subtasks.filter(isDated).map(getNestedTaskRow),
-    undatedChildren: undatedSubtasks.map((subtask) => getUndatedSubtaskRow(subtask, parent.task.title)),
+    nestedRows: parent.subtasks.filter(isDated).map(getNestedTaskRow),
+    unscheduledRows: undatedSubtasks.map((subtask) => getUndatedSubtaskRow(subtask, parent.task.title)),
   };
 });
 
-const undatedSubtaskRows = new WeakMap<TaskNode, ItemRow>();
-
 /** Cached by both arguments, so a change to a sibling keeps the row and a renamed parent replaces it. */
-function getUndatedSubtaskRow(subtask: TaskNode, parentTitle: string): ItemRow {
-  const cachedRow = undatedSubtaskRows.get(subtask);
-  if (cachedRow?.parentTitle === parentTitle) return cachedRow;
-  const row = { ...createTaskRow(subtask, true), parentTitle };
-  undatedSubtaskRows.set(subtask, row);
-  return row;
-}
+const getUndatedSubtaskRow = memoizeByIdentityAndKey((subtask: TaskNode, parentTitle: string) => ({
+  ...createTaskRow(subtask, true),
+  parentTitle,
+}));
 
 /** Cached per project and tree, so a change in one project rebuilds only its rows. */
-const getProjectGroup = memoizeByIdentity((project: Project) =>
-  memoizeByIdentity((tree: TaskTree): RowGroup => {
-    const summary = summarizeProject(tree);
-    const { status, range } = summary;
-    return {
-      head: {
-        kind: 'item',
-        id: project.id,
-        title: project.name,
-        status,
-        range,
-        progress: summary.leafCount > 0 ? summary : null,
-        node: null,
-        isNested: false,
-        isExpandable: range !== null,
-        parentTitle: null,
-      },
-      datedChildren: tree.filter(isDated).map(getNestedTaskRow),
-      undatedChildren: [],
-    };
-  }),
-);
+const getProjectGroup = memoizeByIdentityAndKey((project: Project, tree: TaskTree): RowGroup => {
+  const summary = summarizeProject(tree);
+  const { status, range } = summary;
+  return {
+    head: {
+      kind: 'item',
+      id: project.id,
+      title: project.name,
+      status,
+      range,
+      progress: summary.leafCount > 0 ? summary : null,
+      node: null,
+      isNested: false,
+      isExpandable: range !== null,
+      parentTitle: null,
+    },
+    nestedRows: range ? tree.map(getNestedTaskRow) : [],
+    unscheduledRows: [],
+  };
+});
 
 /** The id of the "Unscheduled" heading in the chart of `ownerId`. */
 export function getSectionId(ownerId: string): string {
@@ -122,10 +115,10 @@ export function getSectionId(ownerId: string): string {
 function listRows(groups: readonly RowGroup[], sectionId: string, isExpanded: IsExpanded): ChartRow[] {
   const rows: ChartRow[] = [];
   const undatedRows: ItemRow[] = [];
-  for (const { head, datedChildren, undatedChildren } of groups) {
+  for (const { head, nestedRows, unscheduledRows } of groups) {
     (head.range ? rows : undatedRows).push(head);
-    if (isExpanded(head.id)) for (const row of datedChildren) rows.push(row);
-    for (const row of undatedChildren) undatedRows.push(row);
+    if (isExpanded(head.id)) for (const row of nestedRows) rows.push(row);
+    for (const row of unscheduledRows) undatedRows.push(row);
   }
   if (undatedRows.length === 0) return rows;
   rows.push({ kind: 'section', id: sectionId, itemCount: undatedRows.length });
@@ -157,10 +150,10 @@ function compareProjectGroups({ head: left }: RowGroup, { head: right }: RowGrou
   return (left.range?.startDay ?? Number.MAX_SAFE_INTEGER) - (right.range?.startDay ?? Number.MAX_SAFE_INTEGER);
 }
 
-/** Lists the projects by first day, each followed by its dated parent tasks, then the undated projects. */
+/** Lists the projects by first day, each followed by its parent tasks, then the undated projects. */
 export function listProjectRows(records: Records, sectionId: string, isExpanded: IsExpanded): ChartRow[] {
   const groups = [...records.projects.values()].map((project) =>
-    getProjectGroup(project)(getTaskTree(records, project.id)),
+    getProjectGroup(project, getTaskTree(records, project.id)),
   );
   return listRows(groups.sort(compareProjectGroups), sectionId, isExpanded);
 }
