@@ -100,7 +100,7 @@ module.exports = defineConfig([
   restrictImports(['src/domain/**'], [DEVICE_MODULES, REACT_MODULES, restrictHigherLayers('domain')]),
   restrictImports(['src/services/native/**'], [restrictHigherLayers('services')]),
   restrictImports(
-    ['src/components/ui/AppText.tsx', 'src/components/ui/AppTextInput.tsx'],
+    ['src/components/ui/AppText.tsx', 'src/components/ui/AppTextInput.tsx', 'src/components/ui/Icon.tsx'],
     [DEVICE_MODULES, restrictHigherLayers('components')],
     [],
   ),

@@ -6,10 +6,19 @@ const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
 
-/** The platform presets of jest-expo omit the Babel preset. React Compiler is on, as in the app's bundles. */
+function createBabelTransformer(platform, supportsReactCompiler) {
+  return [
+    'babel-jest',
+    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler } },
+  ];
+}
+
+/** The platform presets of jest-expo omit the Babel preset. As in the app's bundles, React Compiler runs on src/ only. */
 function createTransform(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
-  return { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] };
+  return {
+    '^(?!.*node_modules).*/src/.*\\.tsx?$': createBabelTransformer(platform, true),
+    '\\.[jt]sx?$': createBabelTransformer(platform, false),
+  };
 }
 
 function createPlatformProject(platform) {

@@ -3,11 +3,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { AppStoreContext, useAppState, useServices } from '@/hooks/use-app-store';
+import { AppStoreContext, DictionaryContext, useAppState, useServices } from '@/hooks/use-app-store';
 import { ThemeContext } from '@/hooks/use-theme';
 import { useTodayRefresh } from '@/hooks/use-today-refresh';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -41,6 +42,7 @@ function LoadedApp(): ReactElement | null {
 
 export function App({ services }: { services: Services }): ReactElement {
   const [appStore] = useState(() => createAppStore(services));
+  const dictionary = useStore(appStore.store, (state) => state.dictionary);
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 
   // The load starts outside the error boundary, so that its screen also gets the stored language.
@@ -54,12 +56,14 @@ export function App({ services }: { services: Services }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppStoreContext value={appStore}>
-          <ThemeContext value={theme}>
-            <StatusBar style="auto" />
-            <ErrorBoundary Fallback={CrashScreen}>
-              <LoadedApp />
-            </ErrorBoundary>
-          </ThemeContext>
+          <DictionaryContext value={dictionary}>
+            <ThemeContext value={theme}>
+              <StatusBar style="auto" />
+              <ErrorBoundary Fallback={CrashScreen}>
+                <LoadedApp />
+              </ErrorBoundary>
+            </ThemeContext>
+          </DictionaryContext>
         </AppStoreContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, launchApp, listRowIds, openTask, PHONE, press } from '../support/app';
+import { getControl, advanceTime, enterText, launchApp, listRowIds, openTask, PHONE, press } from '../support/app';
 import { createEntries, createPlan } from '../support/plans';
 
 /** Today is 2026-05-01. */
@@ -61,7 +61,7 @@ test('closing a task returns to the Agenda', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Report');
   await press('Close');
 
-  expect(screen.getByRole('tab', { name: 'Agenda' })).toBeSelected();
+  expect(getControl('Agenda', 'tab')).toBeSelected();
 });
 
 test('the sections change at midnight', async () => {
@@ -81,4 +81,16 @@ test('the counters equal the sections, and a tap opens the Agenda', async () => 
   await press('2 Overdue');
 
   expect(screen.getByRole('heading', { name: 'Overdue' })).toHaveTextContent('Overdue2');
+});
+
+test('"Keep editing" stays on the Agenda', async () => {
+  const plan = createPlan([{ title: 'Report', endDate: '2026-05-01' }]);
+  await launchAgenda([plan]);
+  await openTask(plan.ids.Report);
+  await enterText('Memo', 'Draft');
+
+  await press('Projects', 'tab');
+  await press('Keep editing');
+
+  expect(getControl('Agenda', 'tab')).toBeSelected();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { enterText, launchProject, listRowIds, PHONE, press } from '../support/app';
+import { enterText, launchProject, listRowIds, openTask, PHONE, press } from '../support/app';
 import { createPlan } from '../support/plans';
 import { readStoredRecords, readStoredTask } from '../support/store';
 
@@ -96,4 +96,12 @@ test('leaving the project offers to save a typed title', async () => {
 
   expect(readStoredRecords(services, 'tasks')).toMatchObject([{ title: 'Design' }]);
   expect(screen.getByTestId(/^project-card-/)).toBeOnTheScreen();
+});
+
+test('an empty composer closes when a task is opened', async () => {
+  const services = await enterNewTask('', [{ title: 'Design' }]);
+
+  await openTask(readStoredTask(services, 'Design').id);
+
+  expect(screen.queryByLabelText(TITLE_FIELD)).toBeNull();
 });

@@ -13,6 +13,7 @@ import {
   press,
   pressAndroidBack,
   setWindowSize,
+  TABLET,
 } from '../support/app';
 import { createPlan } from '../support/plans';
 import { readStoredRecords, readStoredTask } from '../support/store';
@@ -166,6 +167,41 @@ describe('a parent with subtasks', () => {
     expect(readStoredRecords(services, 'tasks')).toMatchObject([{ title: 'Build' }]);
     expect(screen.queryByTestId('task-detail')).toBeNull();
   });
+});
+
+test('a change of font size gives the input its current text, which React Native writes back', async () => {
+  await launchDetail('Build');
+  await enterText('Title', 'Build shelves');
+  expect(screen.getByLabelText('Title')).toHaveProp('defaultValue', 'Build');
+
+  setWindowSize({ ...TABLET, fontScale: 2 });
+
+  expect(screen.getByLabelText('Title')).toHaveProp('defaultValue', 'Build shelves');
+});
+
+test('an invalid date edit stops blocking Save once a subtask makes the dates derived', async () => {
+  const services = await launchDetail('Build');
+  await enterText('Memo', 'Oak');
+  await press('Start date, Not set');
+  for (const name of ['Sunday, May 10, 2026', 'Friday, May 8, 2026', 'Done', 'Add subtask', '1 day']) await press(name);
+  await enterText('Title of the new task', 'Cut');
+  await press('Add');
+
+  await press('Save');
+
+  expect(readStoredTask(services, 'Build')).toMatchObject({ memo: 'Oak', startDate: null });
+});
+
+test('duplicating the project with unsaved edits opens the copy after the prompt', async () => {
+  await launchDetail('Build');
+  await enterText('Memo', 'Oak');
+  await press('Project menu');
+  await press('Duplicate project', 'menuitem');
+
+  await press('Duplicate');
+  await press('Discard');
+
+  expect(screen.getByRole('heading', { name: 'Kitchen renovation (copy)' })).toBeOnTheScreen();
 });
 
 describe('the date dialog', () => {

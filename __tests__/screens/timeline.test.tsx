@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeServices } from '../fakes/services';
-import { launchApp, press } from '../support/app';
-import { DAY_WIDTH, emulateScrollViews, getBarBox, getChart, getViewportWidth, layOutChart } from '../support/gantt';
+import { getControl, launchApp, press } from '../support/app';
+import { emulateScrollViews, getBarBox, getChart, getViewportWidth, layOutChart } from '../support/gantt';
 import { createEntries, createPlan } from '../support/plans';
+
+const WEEK_SCALE_DAY_WIDTH = 12;
 
 const kitchen = createPlan([
   { title: 'Design', subtasks: [{ title: 'Sketch', startDate: '2026-05-01', endDate: '2026-05-05' }] },
@@ -14,17 +16,18 @@ const trip = createPlan([{ title: 'Fly', startDate: '2026-05-04', endDate: '2026
 const garden = createPlan([{ title: 'Dig' }], { name: 'Garden' });
 
 async function launchTimeline(plans = [kitchen, trip, garden]) {
-  await launchApp({ services: createFakeServices({ entries: createEntries(plans) }) });
+  const services = await launchApp({ services: createFakeServices({ entries: createEntries(plans) }) });
   emulateScrollViews();
   await press('Timeline', 'tab');
   await layOutChart();
+  return services;
 }
 
 test('each dated project has one summary bar, and an undated one is unscheduled', async () => {
   await launchTimeline();
 
   expect(screen.getAllByTestId(/^gantt-bar-/)).toHaveLength(2);
-  expect(getBarBox(trip.project.id).width).toBe(3 * DAY_WIDTH);
+  expect(getBarBox(trip.project.id).width).toBe(3 * WEEK_SCALE_DAY_WIDTH);
   expect(getChart().getByText('Unscheduled · 1')).toBeOnTheScreen();
   expect(getChart().getByRole('button', { name: /^Garden/ })).toBeOnTheScreen();
 });
@@ -34,7 +37,7 @@ test('a project expands to its parent tasks, not to their subtasks', async () =>
 
   await press('Expand Kitchen renovation');
 
-  expect(getBarBox(kitchen.ids.Design).width).toBe(5 * DAY_WIDTH);
+  expect(getBarBox(kitchen.ids.Design).width).toBe(5 * WEEK_SCALE_DAY_WIDTH);
   expect(getChart().queryByText('Sketch')).toBeNull();
 });
 
@@ -45,7 +48,7 @@ test('a tap on a project opens its chart, and Back returns to the timeline', asy
   expect(screen.getByTestId(`gantt-bar-${trip.ids.Fly}`)).toBeOnTheScreen();
   await press('Back');
 
-  expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+  expect(getControl('Timeline', 'tab')).toBeSelected();
 });
 
 test('a tap on a task opens the chart of its project at that task', async () => {
@@ -58,6 +61,15 @@ test('a tap on a task opens the chart of its project at that task', async () => 
   const { left } = getBarBox(kitchen.ids.Build);
   expect(left).toBeGreaterThan(0);
   expect(left).toBeLessThan(getViewportWidth());
+});
+
+test('a change of scale stores nothing', async () => {
+  const services = await launchTimeline();
+
+  await press('Day', 'tab');
+
+  expect(getControl('Day', 'tab')).toBeSelected();
+  expect(services.keyValueStore.writes).toEqual([]);
 });
 
 test('the timeline is read-only', async () => {

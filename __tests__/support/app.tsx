@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -17,7 +17,7 @@ export function advanceTime(milliseconds = 50) {
 }
 
 export function setWindowSize(size) {
-  const dimensions = { ...size, scale: 2, fontScale: 1 };
+  const dimensions = { scale: 2, fontScale: 1, ...size };
   act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
@@ -36,10 +36,15 @@ export async function restartApp(services) {
   await advanceTime();
 }
 
+/** On iOS, tabs and menu items have the button role. */
+export function getControl(name, role = 'button') {
+  return screen.getByRole(Platform.OS === 'ios' && ['tab', 'menuitem'].includes(role) ? 'button' : role, { name });
+}
+
 /** `target` is an element, or the accessible name of a control with `role`. */
 export async function press(target, role = 'button') {
   const isName = typeof target === 'string' || target instanceof RegExp;
-  fireEvent.press(isName ? screen.getByRole(role, { name: target }) : target);
+  fireEvent.press(isName ? getControl(target, role) : target);
   await advanceTime();
 }
 

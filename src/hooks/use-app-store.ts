@@ -9,6 +9,8 @@ import type { AppState } from '@/store/state';
 import { useRequiredContext } from './use-required-context';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
+/** Passes on the store's dictionary, which nearly every component reads, with one subscription instead of hundreds. */
+export const DictionaryContext = createContext<Dictionary | null>(null);
 
 /** For reading the state in an event handler without subscribing to it. */
 export function useAppStore(): AppStore {
@@ -29,5 +31,5 @@ export function useServices(): Services {
 }
 
 export function useDictionary(): Dictionary {
-  return useAppState((state) => state.dictionary);
+  return useRequiredContext(DictionaryContext, 'DictionaryContext');
 }

@@ -2,6 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowLayout } from './use-window-layout';
+
 function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', onChange),
@@ -18,4 +20,10 @@ export function useIsKeyboardVisible(): boolean {
 export function useBottomSafeInset(): number {
   const { bottom } = useSafeAreaInsets();
   return useIsKeyboardVisible() ? 0 : bottom;
+}
+
+/** On a phone in landscape the keyboard leaves room only for the focused field and its buttons, not for a header. */
+export function useIsShortWithKeyboard(): boolean {
+  const { isShort } = useWindowLayout();
+  return useIsKeyboardVisible() && isShort;
 }

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { TaskEditor, TaskEditorState } from '@/store/task-editor-store';
@@ -30,12 +31,16 @@ export function useIsTaskOpen(taskId: string): boolean {
   return useTaskEditorState((state) => state.openTaskId === taskId);
 }
 
-/** Returns a function that opens a task's detail, or closes it for null. It first asks about unsaved edits. */
-export function useOpenTask(): (taskId: string | null) => void {
+/** Returns a function that opens a task's detail, or closes it for null, unless the user chooses to keep editing. */
+export function useOpenTask(): (taskId: string | null, onDone?: () => void) => void {
   const editor = useTaskEditor();
   const confirmLeave = useConfirmLeave();
-  return (taskId) => {
-    if (taskId === editor.store.getState().openTaskId) return;
-    confirmLeave({ hasUnsavedChanges: editor.hasUnsavedEdits(), save: editor.save }, () => editor.showTask(taskId));
+  return (taskId, onDone) => {
+    if (taskId === editor.store.getState().openTaskId) return onDone?.();
+    Keyboard.dismiss();
+    confirmLeave({ hasUnsavedChanges: editor.hasUnsavedEdits(), save: editor.save }, () => {
+      editor.showTask(taskId);
+      onDone?.();
+    });
   };
 }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { UnsavedChangesDialog } from '@/components/ui/UnsavedChangesDialog';
@@ -29,17 +29,18 @@ export function useConfirmLeave(): (draft: Draft, leave: () => void) => void {
 export function useScreenRemovalGuard(draft: Draft, resetDraft: () => void): void {
   const navigation = useNavigation();
   const confirmLeave = useConfirmLeave();
-  const [confirmationCount, setConfirmationCount] = useState(0);
+  const [confirmedAction, setConfirmedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(draft.hasUnsavedChanges, () =>
+  usePreventRemove(draft.hasUnsavedChanges, ({ data: { action } }) =>
     confirmLeave(draft, () => {
       resetDraft();
-      setConfirmationCount((count) => count + 1);
+      // The original action would skip every guard on the screen. With a new one, a second unsaved draft is asked about too.
+      setConfirmedAction({ type: action.type, payload: action.payload });
     }),
   );
 
-  // A new back action, sent after this guard is cleared, lets another guard on the screen ask as well.
+  // In an effect, because this guard is cleared only by the render that follows `resetDraft`.
   useEffect(() => {
-    if (confirmationCount > 0) navigation.goBack();
-  }, [confirmationCount, navigation]);
+    if (confirmedAction) navigation.dispatch(confirmedAction);
+  }, [confirmedAction, navigation]);
 }

@@ -28,8 +28,8 @@ function HomeContent({ navigation }: Pick<RootScreenProps<'Home'>, 'navigation'>
 
   function selectTab(nextTab: HomeTab): void {
     // The task detail belongs to the Agenda.
-    if (nextTab !== 'agenda') openTask(null);
-    setSelectedTab(nextTab);
+    if (nextTab === 'agenda') setSelectedTab(nextTab);
+    else openTask(null, () => setSelectedTab(nextTab));
   }
 
   return (

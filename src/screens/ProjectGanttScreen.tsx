@@ -12,7 +12,7 @@ import { NoResults } from '@/components/tasks/NoResults';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { summarizeProject } from '@/domain/project-summary';
-import { useDictionary } from '@/hooks/use-app-store';
+import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -43,7 +43,11 @@ function useChartRevealRequest(): RevealRequest | null {
 
 export function ProjectGanttScreen(): ReactElement {
   const { tree, visibleTree } = useProjectView();
-  const { chartRef, scale, selectScale, showToday } = useChartControls();
+  const { updateSettings } = useActions();
+  const storedScale = useAppState((state) => state.settings.ganttScale);
+  const { chartRef, scale, selectScale, showToday } = useChartControls(storedScale, (ganttScale) =>
+    updateSettings({ ganttScale }),
+  );
   const revealRequest = useChartRevealRequest();
   const width = useProjectPaneWidth() - 2 * CHART_MARGIN;
   const hasTasks = tree.length > 0;

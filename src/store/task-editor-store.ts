@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TaskPosition } from '@/domain/date-presets';
-import type { Records } from '@/domain/records';
+import { findTaskNode, type Records } from '@/domain/records';
 import { type FieldErrors, findFieldErrors, type Task, type TaskFields, taskFieldsSchema } from '@/domain/schemas';
 import { dropSupersededEdits, getEffectiveEdits, type TaskEdits } from '@/domain/task-edits';
 
@@ -76,16 +76,21 @@ export function createTaskEditor({ store: appStore, actions, services }: AppStor
     return commit !== null;
   }
 
-  function handleTasksChange(tasks: Records['tasks'], oldTasks: Records['tasks']): void {
-    const { openTaskId, edits, composerTarget } = store.getState();
-    if (composerTarget?.parentId && tasks.get(composerTarget.parentId)?.parentId !== null) {
-      // The parent was deleted or became a subtask. The typed title stays, for a parent task.
-      store.setState({ composerTarget: { ...composerTarget, parentId: null } });
-    }
+  function updateComposerTarget({ projects, tasks }: Records): void {
+    const { composerTarget: target } = store.getState();
+    if (!target) return;
+    if (!projects.has(target.projectId)) store.setState({ composerTarget: null });
+    // If the parent was deleted or became a subtask, the typed title stays, for a parent task.
+    else if (target.parentId && tasks.get(target.parentId)?.parentId !== null)
+      store.setState({ composerTarget: { ...target, parentId: null } });
+  }
+
+  function updateDraft(records: Records, oldRecords: Records): void {
+    const { openTaskId, edits } = store.getState();
     if (openTaskId === null) return;
-    const [oldTask, task] = [oldTasks.get(openTaskId), tasks.get(openTaskId)];
-    if (!task) showTask(null);
-    else if (oldTask && task !== oldTask) setEdits(dropSupersededEdits(edits, oldTask, task));
+    const [oldNode, node] = [findTaskNode(oldRecords, openTaskId), findTaskNode(records, openTaskId)];
+    if (!node) showTask(null);
+    else if (oldNode && node !== oldNode) setEdits(dropSupersededEdits(edits, oldNode.task, node));
   }
 
   return {
@@ -96,6 +101,9 @@ export function createTaskEditor({ store: appStore, actions, services }: AppStor
     save,
     showComposer: (composerTarget) => store.setState({ composerTarget }),
     subscribeToRecords: () =>
-      appStore.subscribe((state, oldState) => handleTasksChange(state.records.tasks, oldState.records.tasks)),
+      appStore.subscribe((state, oldState) => {
+        updateComposerTarget(state.records);
+        updateDraft(state.records, oldState.records);
+      }),
   };
 }

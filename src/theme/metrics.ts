@@ -9,6 +9,6 @@ export const TOUCH_TARGET_SIZE = 44;
 export const CONTROL_ROW_HEIGHT = 48;
 
 /** In milliseconds. */
-export const DURATION = { fast: 150, normal: 180, overlayEnter: 200, slow: 260, longPress: 350 } as const;
+export const DURATION = { fast: 150, overlayEnter: 200, longPress: 350 } as const;
 /** The control points of the cubic ease-out curve. */
 export const EASE_OUT_CURVE = [0.33, 1, 0.68, 1] as const;

@@ -6,6 +6,8 @@ export const FONT_FAMILIES = {
   semibold: { latin: 'Manrope-SemiBold', japanese: 'NotoSansJP-SemiBold' },
 } as const;
 
+export const ICON_FONT_FAMILY = 'MaterialIcons-Regular';
+
 type FontWeight = keyof typeof FONT_FAMILIES;
 
 /** The limit on the system font scale for titles, badges, and text in rows of fixed height. */

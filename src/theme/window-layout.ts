@@ -14,7 +14,6 @@ export interface WindowLayout {
   height: number;
   /** Narrower than 600 points: a phone in portrait, or a tablet in Split View. */
   isCompact: boolean;
-  isExpanded: boolean;
   /** A phone in landscape. */
   isShort: boolean;
   gutter: number;
@@ -30,7 +29,6 @@ export function getWindowLayout(width: number, height: number, fontScale: number
     width,
     height,
     isCompact,
-    isExpanded,
     isShort: height < TALL_MIN_HEIGHT,
     gutter: isCompact ? SPACING.lg : isExpanded ? SPACING.xxl : SPACING.xl,
     rowScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),

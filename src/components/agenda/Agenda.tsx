@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
-import { createItemLayoutGetter, getRowLayout } from '@/components/tasks/row-layout';
+import { getRowLayout } from '@/components/tasks/row-layout';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { createItemLayoutGetter } from '@/components/ui/item-layout';
 import {
   AGENDA_SECTIONS,
   type AgendaItem,
   type AgendaSection,
-  countUnfinishedItems,
-  isUnfinished,
+  countAgendaTasks,
   listAgendaItems,
   sortAgendaItems,
 } from '@/domain/agenda';
+import { isUnfinished } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useBottomSafeInset } from '@/hooks/use-keyboard';
 import { useRetainedIds } from '@/hooks/use-retained-ids';
@@ -48,10 +49,10 @@ export function Agenda(): ReactElement {
   const layout = getRowLayout(useContentWidth() - 2 * gutter, rowScale);
   const bottomInset = useBottomSafeInset();
 
-  const items = listAgendaItems(trees, today);
-  const counts = countUnfinishedItems(items);
+  const items = listAgendaItems(trees.values(), today);
+  const counts = countAgendaTasks(trees.values(), today);
   const visibleIds = useRetainedIds(
-    items.filter(isUnfinished).map((item) => item.node.task.id),
+    items.filter((item) => isUnfinished(item.node)).map((item) => item.node.task.id),
     today,
   );
   const rows = listRows(items.filter((item) => visibleIds.has(item.node.task.id)));

@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { AppText } from '@/components/ui/AppText';
+import { LiveText } from '@/components/ui/LiveText';
 import { IconButton } from '@/components/ui/IconButton';
 import { getTaskAttachments } from '@/domain/records';
 import type { Attachment } from '@/domain/schemas';
@@ -37,9 +37,7 @@ function Pager({ index, count, onSelect }: PagerProps): ReactElement {
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
-      <AppText variant="tab" aria-live="polite">
-        {strings.imagePosition(index + 1, count)}
-      </AppText>
+      <LiveText variant="tab">{strings.imagePosition(index + 1, count)}</LiveText>
       <IconButton
         icon="chevron-right"
         label={strings.nextImage}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { LiveText } from '@/components/ui/LiveText';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useTheme } from '@/hooks/use-theme';
 import type { ImportProgress } from '@/store/import-selection';
@@ -14,11 +14,11 @@ export function ImportProgressRow({ progress }: { progress: ImportProgress | 'pi
   const label =
     progress === 'picking' ? strings.preparing : strings.progress(progress.completedCount + 1, progress.totalCount);
   return (
-    <View accessible role="status" aria-live="polite" style={styles.row}>
+    <View accessible role="status" style={styles.row}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <AppText color="secondaryText" style={styles.label}>
+      <LiveText color="secondaryText" style={styles.label}>
         {label}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { LiveText } from '@/components/ui/LiveText';
 import type { Attachment } from '@/domain/schemas';
 import { useDictionary, useServices } from '@/hooks/use-app-store';
 import { useTheme } from '@/hooks/use-theme';
@@ -31,9 +32,9 @@ export function PdfReader({ attachment }: { attachment: Attachment }): ReactElem
   }
 
   const pageIndicator = pageCount !== null && (
-    <AppText variant="tab" aria-live="polite" style={styles.pagePosition}>
+    <LiveText variant="tab" style={styles.pagePosition}>
       {strings.pagePosition(pageNumber, pageCount)}
-    </AppText>
+    </LiveText>
   );
   return (
     <ViewerFrame attachment={attachment} indicator={pageIndicator}>

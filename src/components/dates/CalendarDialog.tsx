@@ -64,7 +64,7 @@ export function CalendarDialog({
         <View style={hasTwoColumns && styles.column}>
           <MonthCalendar {...selection} />
           {showJapaneseHolidays && (
-            <AppText aria-live="polite" variant="strongCaption" color="danger" style={styles.holiday}>
+            <AppText variant="strongCaption" color="danger" style={styles.holiday}>
               {holidayName ? `${dates.formatMonthAndDay(pickedDay)} · ${holidayName}` : '\u00A0'}
             </AppText>
           )}

@@ -6,7 +6,8 @@ import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import type { OverlayProps } from '@/hooks/use-overlay';
 
 import { CalendarDialog } from './CalendarDialog';
-import { type DateField, DateFieldTabs } from './DateFieldTabs';
+import type { DateField } from './date-fields';
+import { DateFieldTabs } from './DateFieldTabs';
 import { DayPresetChips } from './DayPresetChips';
 import { DurationChips } from './DurationChips';
 
@@ -39,7 +40,7 @@ export function DateDialog({
     if (dates.endDate === null) setActiveField('endDate');
   }
 
-  function finish(): void {
+  function confirmSelection(): void {
     onDone(dates);
     onClose();
   }
@@ -62,7 +63,7 @@ export function DateDialog({
         )
       }
       onClear={() => setDates({ ...dates, [activeField]: null })}
-      onDone={finish}
+      onDone={confirmSelection}
       onDismiss={onClose}
     />
   );

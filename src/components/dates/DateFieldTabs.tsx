@@ -3,19 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { type TaskDates, toEpochDay } from '@/domain/dates';
+import type { TaskDates } from '@/domain/dates';
 import { useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Dictionary } from '@/i18n/dictionaries';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 
-export type DateField = keyof TaskDates;
-
-export const DATE_FIELDS: DateField[] = ['startDate', 'endDate'];
-
-export function formatDateField(date: string | null, strings: Dictionary): string {
-  return date === null ? strings.dates.notSet : strings.dates.formatDate(toEpochDay(date));
-}
+import { DATE_FIELDS, type DateField, formatDateField } from './date-fields';
 
 interface DateFieldTabsProps {
   dates: TaskDates;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { LiveText } from '@/components/ui/LiveText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +9,7 @@ import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { type CalendarSelection, CalendarSelectionContext } from './CalendarDay';
-import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from './month-index';
+import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/months';
 import { MonthGrid } from './MonthGrid';
 import { YearGrid, YEARS_PER_PAGE } from './YearGrid';
 
@@ -47,11 +47,10 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         <Touchable
           aria-label={dates.chooseYear(monthTitle)}
           aria-expanded={isChoosingYear}
-          aria-live="polite"
           onPress={() => setIsChoosingYear(!isChoosingYear)}
           style={styles.title}
         >
-          <AppText variant="cardTitle">{monthTitle}</AppText>
+          <LiveText variant="cardTitle">{monthTitle}</LiveText>
           <Icon name={isChoosingYear ? 'arrow-drop-up' : 'arrow-drop-down'} />
         </Touchable>
         <IconButton

@@ -15,7 +15,7 @@ interface SingleDateDialogProps extends OverlayProps {
 export function SingleDateDialog({ title, date, onSelect, onClose }: SingleDateDialogProps): ReactElement {
   const [selectedDay, setSelectedDay] = useState(date === null ? null : toEpochDay(date));
 
-  function finish(): void {
+  function confirmSelection(): void {
     onSelect(selectedDay === null ? null : toIsoDate(selectedDay));
     onClose();
   }
@@ -27,7 +27,7 @@ export function SingleDateDialog({ title, date, onSelect, onClose }: SingleDateD
       pickedDay={selectedDay}
       presets={<DayPresetChips followingDay={null} onSelect={setSelectedDay} />}
       onClear={() => setSelectedDay(null)}
-      onDone={finish}
+      onDone={confirmSelection}
       onDismiss={onClose}
     />
   );

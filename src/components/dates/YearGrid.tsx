@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
 
-import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR } from './month-index';
+import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR } from '@/domain/months';
 
 export const YEARS_PER_PAGE = 12;
 const YEARS_BEFORE_SELECTION = 4;

@@ -4,11 +4,11 @@ import { getBarSpan, getCompletedWidth } from '@/domain/gantt/bar-layout';
 
 import type { ChartLayout } from './chart-layout';
 import { ChartBar } from './ChartBar';
-import type { PlacedBar } from './placed-bars';
+import type { PositionedBar } from './positioned-bars';
 import type { RowHandlers } from './row-handlers';
 
 interface BarLayerProps extends RowHandlers {
-  bars: readonly PlacedBar[];
+  bars: readonly PositionedBar[];
   layout: ChartLayout;
 }
 

@@ -14,7 +14,7 @@ import { DragLabel } from './DragLabel';
 import { EdgeLayer } from './EdgeLayer';
 import { EdgeMarkerTargets } from './EdgeMarkerTargets';
 import { LiftedBar } from './LiftedBar';
-import { placeBars } from './placed-bars';
+import { positionBars } from './positioned-bars';
 import { ResizeHandles } from './ResizeHandles';
 import type { RowHandlers } from './row-handlers';
 import { SectionTitleRow } from './SectionTitleRow';
@@ -76,10 +76,10 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
   });
   const pinchGesture = usePinchGesture(onPinchStep);
 
-  const placedRows = mountedRows.map((row, index) => ({ row, top: (startIndex + index) * rowHeight }));
-  const bars = placeBars(placedRows, layout, activeDrag);
+  const positionedRows = mountedRows.map((row, index) => ({ row, top: (startIndex + index) * rowHeight }));
+  const bars = positionBars(positionedRows, layout, activeDrag);
   const selectedBar = bars.find(({ row }) => row.id === selectedRowId);
-  const section = placedRows.find(({ row }) => row.kind === 'section');
+  const section = positionedRows.find(({ row }) => row.kind === 'section');
 
   return (
     <GestureDetector gesture={Gesture.Race(liftGesture, pinchGesture)}>
@@ -91,7 +91,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { minHeight: rows.length * rowHeight + bottomInset }]}
         >
-          {placedRows.map(
+          {positionedRows.map(
             ({ row, top }) =>
               row.kind === 'item' && (
                 <TitleRow

@@ -11,7 +11,7 @@ import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
 import { BarContent } from './BarShape';
 import type { ChartLayout } from './chart-layout';
-import type { PlacedBar } from './placed-bars';
+import type { PositionedBar } from './positioned-bars';
 
 export function formatMarkerDate({ day, hasYear }: EdgeMarker, { dates }: Dictionary): string {
   return hasYear ? dates.formatDate(day) : dates.formatMonthAndDay(day);
@@ -51,7 +51,7 @@ const PinnedLabel = memo(function PinnedLabel(
  * What stays at the viewport's edges: a marker for each off-screen bar, and the title of a bar whose start is scrolled
  * away. It lies above the horizontal scroll view, so it cannot lag behind a fling, and it takes no touches.
  */
-export function EdgeLayer({ bars, layout }: { bars: readonly PlacedBar[]; layout: ChartLayout }): ReactElement {
+export function EdgeLayer({ bars, layout }: { bars: readonly PositionedBar[]; layout: ChartLayout }): ReactElement {
   return (
     <View aria-hidden style={[styles.layer, { left: layout.titleWidth }]}>
       {bars.map(({ row, top, marker, labelPlacement, pinnedWidth, isLifted }) => {

@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import type { ChartLayout } from './chart-layout';
 import { formatMarkerDate } from './EdgeLayer';
-import type { PlacedBar } from './placed-bars';
+import type { PositionedBar } from './positioned-bars';
 
 const TARGET_WIDTH = 104;
 
@@ -35,7 +35,7 @@ const MarkerTarget = memo(function MarkerTarget(props: MarkerTargetProps): React
 });
 
 interface EdgeMarkerTargetsProps {
-  bars: readonly PlacedBar[];
+  bars: readonly PositionedBar[];
   layout: ChartLayout;
   scrollX: SharedValue<number>;
   onScrollToDay: (day: EpochDay) => void;

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { ChartControls } from './ChartControls';
 import { GanttChart } from './GanttChart';
-import { useChartControls } from './use-chart-controls';
+import { type ColumnScale, useChartControls } from './use-chart-controls';
 
 const SECTION_ID = getSectionId('projects');
 
@@ -23,7 +23,8 @@ interface ProjectsTimelineProps {
 export function ProjectsTimeline({ onOpenProject }: ProjectsTimelineProps): ReactElement {
   const strings = useDictionary();
   const records = useAppState((state) => state.records);
-  const { chartRef, scale, selectScale, showToday } = useChartControls();
+  const [columnScale, setColumnScale] = useState<ColumnScale>('week');
+  const { chartRef, scale, selectScale, showToday } = useChartControls(columnScale, setColumnScale);
   const { gutter, isShort } = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const width = useContentWidth() - 2 * gutter;

@@ -9,6 +9,7 @@ import { countOverdueDays } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { withOpacity } from '@/theme/colors';
+import { formatFraction } from '@/i18n/numbers';
 import { BORDER_WIDTH, ICON_SIZE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { getTitleInsets, isNarrowTitleColumn } from './chart-layout';
@@ -43,7 +44,7 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
   const details = [
     title,
     parentTitle && strings.gantt.subtaskOf(parentTitle),
-    progress && strings.projects.completedCount(progress.completedCount, progress.leafCount),
+    progress && strings.projects.progressCount(progress),
     overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount),
   ].filter((detail) => typeof detail === 'string');
   const hasDivider = top > 0 && (!isNested || row.range === null);
@@ -77,7 +78,7 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
         </View>
         {progress && !isNarrow && (
           <AppText variant="caption" color="secondaryText" isScaleLimited>
-            {`${progress.completedCount}/${progress.leafCount}`}
+            {formatFraction(progress)}
           </AppText>
         )}
         {overdueDayCount > 0 && <Icon name="error" size={ICON_SIZE.sm} color="danger" />}

@@ -38,7 +38,7 @@ export interface ChartLayout {
 }
 
 /** A mounted row and its y in the scrollable content. */
-export interface PlacedRow {
+export interface PositionedRow {
   row: ChartRow;
   top: number;
 }

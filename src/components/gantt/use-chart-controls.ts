@@ -1,7 +1,6 @@
 import { type RefObject, useRef, useState } from 'react';
 
 import type { ChartScale } from '@/domain/gantt/timeline';
-import { useActions, useAppState } from '@/hooks/use-app-store';
 
 export interface ChartHandle {
   scrollToToday: () => void;
@@ -14,24 +13,28 @@ interface ChartControls {
   showToday: () => void;
 }
 
-/** The state that a chart shares with its controls. Day and Week are stored; Fit lasts as long as the screen. */
-export function useChartControls(): ChartControls {
-  const { updateSettings } = useActions();
-  const storedScale = useAppState((state) => state.settings.ganttScale);
+export type ColumnScale = Exclude<ChartScale, 'fit'>;
+
+/** The state that a chart shares with its controls. The caller keeps Day or Week; Fit lasts as long as the screen. */
+export function useChartControls(
+  columnScale: ColumnScale,
+  setColumnScale: (scale: ColumnScale) => unknown,
+): ChartControls {
   const [isFit, setIsFit] = useState(false);
   const chartRef = useRef<ChartHandle>(null);
 
-  function selectScale(scale: ChartScale): void {
-    if (scale === 'fit' || scale === storedScale) return setIsFit(scale === 'fit');
+  async function selectScale(scale: ChartScale): Promise<void> {
+    if (scale === 'fit' || scale === columnScale) return setIsFit(scale === 'fit');
     // Leaving Fit before the write would show the previous stored scale for a moment.
-    void updateSettings({ ganttScale: scale }).then(() => setIsFit(false));
+    await setColumnScale(scale);
+    setIsFit(false);
   }
 
-  /** Fit may not contain today, so this returns to the stored scale. */
+  /** Fit may not contain today, so this returns to Day or Week. */
   function showToday(): void {
     chartRef.current?.scrollToToday();
     setIsFit(false);
   }
 
-  return { chartRef, scale: isFit ? 'fit' : storedScale, selectScale, showToday };
+  return { chartRef, scale: isFit ? 'fit' : columnScale, selectScale, showToday };
 }

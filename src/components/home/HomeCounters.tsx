@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Counter, CounterRow } from '@/components/ui/Counter';
-import { countUnfinishedItems, listAgendaItems } from '@/domain/agenda';
+import { countAgendaTasks } from '@/domain/agenda';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatNumber } from '@/i18n/numbers';
@@ -12,7 +12,7 @@ export function HomeCounters({ onOpenAgenda }: { onOpenAgenda: () => void }): Re
   const projectCount = useAppState((state) => state.records.projects.size);
   const trees = useAppState((state) => state.records.treesByProjectId);
   const today = useAppState((state) => state.today);
-  const counts = countUnfinishedItems(listAgendaItems(trees, today));
+  const counts = countAgendaTasks(trees.values(), today);
   return (
     <CounterRow>
       <Counter

@@ -97,7 +97,7 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
             aria-label={strings.outline.input}
             placeholder={strings.outline.example}
             multiline
-            autoCorrect={false}
+            text={text}
             smartInsertDelete={false}
             selection={requestedSelection}
             onSelectionChange={() => setRequestedSelection(undefined)}

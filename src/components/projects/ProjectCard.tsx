@@ -8,7 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
-import { countOverdueTasks, summarizeProject } from '@/domain/project-summary';
+import { countOverdueTasks } from '@/domain/agenda';
+import { summarizeProject } from '@/domain/project-summary';
 import { getTaskTree } from '@/domain/records';
 import type { Project } from '@/domain/schemas';
 import { getProgressPercent } from '@/domain/status';
@@ -39,10 +40,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onOpen }:
   const percent = getProgressPercent(summary);
   const overdueCount = countOverdueTasks(tree, today);
   const dateText = summary.range ? strings.dates.formatRange(summary.range) : strings.common.noDates;
-  const countText =
-    summary.leafCount > 0
-      ? strings.projects.completedCount(summary.completedCount, summary.leafCount)
-      : strings.projects.noTasks;
+  const countText = strings.projects.progressCount(summary);
   const overdueText = overdueCount > 0 && strings.projects.overdueCount(overdueCount);
 
   function openMenu(): void {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Counter, CounterRow } from '@/components/ui/Counter';
-import { countOverdueTasks, summarizeProject } from '@/domain/project-summary';
+import { countOverdueTasks } from '@/domain/agenda';
+import { summarizeProject } from '@/domain/project-summary';
 import { getProgressPercent } from '@/domain/status';
 import type { TaskTree } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
@@ -14,14 +15,7 @@ export function ProjectCounters({ tree }: { tree: TaskTree }): ReactElement {
   const overdueCount = countOverdueTasks(tree, today);
   return (
     <CounterRow>
-      <Counter
-        value={`${getProgressPercent(summary)}%`}
-        label={
-          summary.leafCount > 0
-            ? strings.projects.completedCount(summary.completedCount, summary.leafCount)
-            : strings.projects.noTasks
-        }
-      />
+      <Counter value={`${getProgressPercent(summary)}%`} label={strings.projects.progressCount(summary)} />
       <Counter value={formatNumber(summary.inProgressCount)} label={strings.statuses.inProgress} />
       <Counter value={formatNumber(overdueCount)} label={strings.common.overdue} isAlert={overdueCount > 0} />
     </CounterRow>

@@ -37,7 +37,7 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
   const hasUnsavedChanges =
     fields.name !== (project?.name ?? '') || fields.description !== (project?.description || undefined);
 
-  async function save(): Promise<boolean> {
+  async function saveProject(): Promise<boolean> {
     setIsSubmitted(true);
     if (errors) {
       services.haptics.play('error');
@@ -49,16 +49,16 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
   }
 
   const saveAndClose = useSingleFlight(async () => {
-    if (await save()) onClose();
+    if (await saveProject()) onClose();
   });
-  const dismiss = (): void => confirmLeave({ hasUnsavedChanges, save }, onClose);
+  const requestClose = (): void => confirmLeave({ hasUnsavedChanges, save: saveProject }, onClose);
 
   return (
     <Dialog
       title={project ? projects.editProject : projects.newProject}
       presentation="sheet"
       maxWidth={MAX_WIDTH}
-      onDismiss={dismiss}
+      onDismiss={requestClose}
       footer={
         <FooterButtons
           primary={{ label: common.save, onPress: saveAndClose }}
@@ -70,7 +70,7 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
                   variant: 'destructive',
                   onPress: () => confirmDeletion(project, onClose),
                 }
-              : { label: common.cancel, onPress: dismiss }
+              : { label: common.cancel, onPress: requestClose }
           }
         />
       }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ProjectSummary } from '@/domain/project-summary';
 import { getProgressPercent } from '@/domain/status';
 import { useDictionary } from '@/hooks/use-app-store';
+import type { Dictionary } from '@/i18n/dictionaries';
 import { SPACING } from '@/theme/metrics';
 
 interface ProjectTitleProps {
@@ -12,6 +13,11 @@ interface ProjectTitleProps {
   isLarge: boolean;
   /** If set, the progress and the date range follow the name. */
   summary?: ProjectSummary;
+}
+
+function describeSchedule({ range, leafCount }: ProjectSummary, strings: Dictionary): string {
+  if (range) return strings.dates.formatRange(range);
+  return leafCount === 0 ? strings.projects.noTasks : strings.common.noDates;
 }
 
 export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): ReactElement {
@@ -29,7 +35,7 @@ export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): Rea
       </AppText>
       {summary && (
         <AppText variant="caption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.summary}>
-          {`${getProgressPercent(summary)}% · ${summary.range ? strings.dates.formatRange(summary.range) : strings.common.noDates}`}
+          {`${getProgressPercent(summary)}% · ${describeSchedule(summary, strings)}`}
         </AppText>
       )}
     </View>

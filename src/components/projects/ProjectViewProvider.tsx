@@ -23,6 +23,13 @@ export function ProjectViewProvider({ projectId, initialTaskId, children }: Proj
   const isFiltered = isFilterActive(filter) && isFilterActive(deferredFilter);
   const visibleIds = useRetainedIds(isFiltered ? findMatchingTaskIds(tree, deferredFilter, today) : [], deferredFilter);
 
+  const clearFilter = (): void => setFilter(NO_FILTER);
+
+  function revealTask(taskId: string): void {
+    setFilter(NO_FILTER);
+    setRevealRequest({ taskId });
+  }
+
   const view: ProjectView = {
     projectId,
     tree,
@@ -30,12 +37,9 @@ export function ProjectViewProvider({ projectId, initialTaskId, children }: Proj
     filter,
     isFiltered,
     setFilter,
-    clearFilter: () => setFilter(NO_FILTER),
+    clearFilter,
     revealRequest,
-    revealTask(taskId) {
-      setFilter(NO_FILTER);
-      setRevealRequest({ taskId });
-    },
+    revealTask,
   };
   return <ProjectViewContext value={view}>{children}</ProjectViewContext>;
 }

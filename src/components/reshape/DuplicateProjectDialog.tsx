@@ -47,7 +47,7 @@ export function DuplicateProjectDialog({
   );
   const [nameText, setNameText] = useState(initialName);
   const [startDate, setStartDate] = useState<string | null>(null);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
   const name = normalizeLine(nameText);
   const nameErrorCode = findFieldErrors(projectFieldsSchema, { name })?.name;
@@ -56,7 +56,7 @@ export function DuplicateProjectDialog({
   const isOutOfRange = copyRange !== null && !isWithinDateLimits(copyRange);
 
   async function saveCopy(): Promise<boolean> {
-    setHasSubmitted(true);
+    setIsSubmitted(true);
     const project = nameErrorCode || isOutOfRange ? null : await duplicateProject(projectId, { name, startDate });
     if (project) onDuplicated?.(project.id);
     return project !== null;
@@ -82,7 +82,7 @@ export function DuplicateProjectDialog({
         label={projects.name}
         text={nameText}
         maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
-        error={hasSubmitted ? translateNameError(nameErrorCode, strings) : undefined}
+        error={isSubmitted ? translateNameError(nameErrorCode, strings) : undefined}
         returnKeyType="done"
         selectTextOnFocus
         onChangeText={setNameText}

@@ -81,7 +81,6 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
         appearance="unlabeled"
         text={query}
         returnKeyType="search"
-        autoCorrect={false}
         onChangeText={setQuery}
       />
       <FlatList

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { LiveText } from '@/components/ui/LiveText';
 import { Notice } from '@/components/ui/Notice';
 import type { DayRange } from '@/domain/dates';
 import { isWithinDateLimits, type ShiftPreview } from '@/domain/shift';
@@ -28,8 +29,8 @@ export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): Reac
   const isEndUnchanged = projectRange.endDay === currentRange.endDay;
   const endDate = dates.formatDate(projectRange.endDay);
   return (
-    <View accessible aria-live="polite" style={styles.summary}>
-      <AppText variant="cardTitle">{shift.taskCount(taskCount)}</AppText>
+    <View accessible style={styles.summary}>
+      <LiveText variant="cardTitle">{shift.taskCount(taskCount)}</LiveText>
       <AppText>{isEndUnchanged ? shift.sameProjectEnd(endDate) : shift.projectEnd(endDate)}</AppText>
       {skippedCount > 0 && <AppText color="secondaryText">{shift.skippedCount(skippedCount)}</AppText>}
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateDialog } from '@/components/dates/DateDialog';
-import { DATE_FIELDS, type DateField, formatDateField } from '@/components/dates/DateFieldTabs';
+import { DATE_FIELDS, type DateField, formatDateField } from '@/components/dates/date-fields';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import type { IconName } from '@/components/ui/Icon';

@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import type { TaskNode } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useTaskEditor } from '@/hooks/use-task-detail';
+import { formatFraction } from '@/i18n/numbers';
 import { SPACING } from '@/theme/metrics';
 
 export function SubtaskHeading({ parent: { task, subtaskProgress } }: { parent: TaskNode }): ReactElement {
@@ -17,7 +18,7 @@ export function SubtaskHeading({ parent: { task, subtaskProgress } }: { parent: 
         {strings.tasks.subtasks}
       </AppText>
       <AppText variant="caption" color="secondaryText" style={styles.count}>
-        {subtaskProgress && `${subtaskProgress.completedCount}/${subtaskProgress.leafCount}`}
+        {subtaskProgress && formatFraction(subtaskProgress)}
       </AppText>
       <Chip
         icon="playlist-add"

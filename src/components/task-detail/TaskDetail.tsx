@@ -10,9 +10,9 @@ import type { TaskNode } from '@/domain/task-tree';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
+import { useIsKeyboardVisible, useIsShortWithKeyboard } from '@/hooks/use-keyboard';
 import { useSingleFlight } from '@/hooks/use-single-flight';
-import { useOpenTask, useTaskEditor } from '@/hooks/use-task-detail';
+import { useOpenTask, useTaskEditor, useTaskEditorState } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
@@ -34,13 +34,16 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   const listRef = useRef<FlatList<TaskNode>>(null);
   const [focusedMemoOffset, setFocusedMemoOffset] = useState<number | null>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isHeaderHidden = useIsShortWithKeyboard();
+  const [listHeight, setListHeight] = useState(Infinity);
+  const isComposerOpen = useTaskEditorState((state) => state.composerTarget !== null);
   const layout = getRowLayout(width - 2 * SPACING.xl, rowScale);
-  useAndroidBack(() => openTask(null), useIsFocused());
+  useAndroidBack(() => openTask(null), useIsFocused() && !isComposerOpen);
 
   // iOS does not scroll a multi-line input into view when the keyboard shrinks the list.
   useEffect(() => {
     if (isKeyboardVisible && focusedMemoOffset !== null) listRef.current?.scrollToOffset({ offset: focusedMemoOffset });
-  }, [isKeyboardVisible, focusedMemoOffset]);
+  }, [isKeyboardVisible, focusedMemoOffset, listHeight]);
 
   const saveAndClose = useSingleFlight(async () => {
     if (await editor.save()) editor.showTask(null);
@@ -50,12 +53,13 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   return (
     <View
       role="region"
+      collapsable={false}
       aria-label={strings.tasks.detail}
       testID="task-detail"
       onAccessibilityEscape={() => openTask(null)}
       style={[styles.detail, isShort && styles.shortDetail]}
     >
-      <TaskDetailHeader node={node} />
+      {!isHeaderHidden && <TaskDetailHeader node={node} />}
       <FlatList
         ref={listRef}
         data={node.subtasks}
@@ -63,11 +67,12 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
         renderItem={({ item }) => <SubtaskRow node={item} layout={layout} />}
         ListHeaderComponent={
           <View style={styles.sections}>
-            <TaskForm node={node} onMemoFocusChange={setFocusedMemoOffset} />
+            <TaskForm node={node} visibleHeight={listHeight} onMemoFocusChange={setFocusedMemoOffset} />
             <AttachmentSection taskId={node.task.id} />
             {node.task.parentId === null && <SubtaskHeading parent={node} />}
           </View>
         }
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         windowSize={5}
         // On Android, clipping detaches a focused input that scrolls out of view.
         removeClippedSubviews={false}

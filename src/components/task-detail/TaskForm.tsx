@@ -5,31 +5,33 @@ import { translateTaskErrors } from '@/components/tasks/field-errors';
 import { STATUS_ICONS } from '@/components/tasks/status-icons';
 import { AppText } from '@/components/ui/AppText';
 import { PropertyGroup, PropertyRow } from '@/components/ui/PropertyRows';
-import { TextField } from '@/components/ui/TextField';
+import { MULTILINE_HEIGHT, TextField } from '@/components/ui/TextField';
 import { MAX_MEMO_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/domain/limits';
 import { isLeaf, type TaskNode } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useTaskEditor, useTaskEditorState } from '@/hooks/use-task-detail';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
 import { ScheduleFields } from './ScheduleFields';
 import { StatusSelector } from './StatusSelector';
 
 /** A longer memo scrolls inside its field, which keeps the caret above the keyboard and the attachments within reach. */
-const MEMO_MAX_HEIGHT_RATIO = 0.3;
+const MEMO_MAX_HEIGHT = 260;
+const MEMO_LABEL_HEIGHT = 32;
 
 interface TaskFormProps {
   node: TaskNode;
+  /** The height in which the form scrolls. The keyboard reduces it. */
+  visibleHeight: number;
   /** Called with the memo's offset in the form when it gains focus, and with null when it loses it. */
   onMemoFocusChange: (memoOffset: number | null) => void;
 }
 
 /** The fields that Save writes. */
-export function TaskForm({ node, onMemoFocusChange }: TaskFormProps): ReactElement {
+export function TaskForm({ node, visibleHeight, onMemoFocusChange }: TaskFormProps): ReactElement {
   const strings = useDictionary();
   const { edit } = useTaskEditor();
-  const { height } = useWindowLayout();
+  const memoMaxHeight = Math.min(MEMO_MAX_HEIGHT, visibleHeight - MEMO_LABEL_HEIGHT);
   const memoOffset = useRef(0);
   const edits = useTaskEditorState((state) => state.edits);
   const errors = translateTaskErrors(
@@ -80,7 +82,7 @@ export function TaskForm({ node, onMemoFocusChange }: TaskFormProps): ReactEleme
           multiline
           onFocus={() => onMemoFocusChange(memoOffset.current)}
           onBlur={() => onMemoFocusChange(null)}
-          style={{ maxHeight: height * MEMO_MAX_HEIGHT_RATIO }}
+          style={{ minHeight: Math.min(MULTILINE_HEIGHT, memoMaxHeight), maxHeight: memoMaxHeight }}
         />
       </View>
     </View>

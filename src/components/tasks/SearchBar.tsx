@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +14,7 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useProjectView } from '@/hooks/use-project-view';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { STATUS_ICONS } from './status-icons';
 
@@ -25,7 +26,6 @@ export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus:
   const styles = useStyles();
   const openOverlay = useOpenOverlay();
   const { filter, setFilter } = useProjectView();
-  const [initialQuery] = useState(filter.query);
   const inputRef = useRef<TextInput>(null);
   const filterButtonRef = useRef<View>(null);
   const labels: Record<StatusFilter, string> = {
@@ -57,7 +57,8 @@ export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus:
           ref={inputRef}
           aria-label={strings.tasks.search}
           placeholder={strings.tasks.search}
-          defaultValue={initialQuery}
+          text={filter.query}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={(query) => setFilter({ ...filter, query })}
           onFocus={onFocus}
           autoFocus={autoFocus}

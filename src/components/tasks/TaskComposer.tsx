@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +16,7 @@ import { normalizeLine } from '@/domain/text';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAppState, useAppStore, useDictionary } from '@/hooks/use-app-store';
 import { useSingleFlight } from '@/hooks/use-single-flight';
+import { useOpenTaskId } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useConfirmLeave, useScreenRemovalGuard } from '@/hooks/use-unsaved-changes';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
@@ -45,14 +46,14 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
   const errors = findFieldErrors(taskFieldsSchema, fields);
   const errorMessages = translateTaskErrors(isSubmitted ? errors : null, strings);
 
-  function reset(): void {
+  function resetDraft(): void {
     inputRef.current?.clear();
     setTitle('');
     setDates(NO_DATES);
     setIsSubmitted(false);
   }
 
-  async function save(): Promise<boolean> {
+  async function saveDraft(): Promise<boolean> {
     if (errors) {
       setIsSubmitted(true);
       services.haptics.play('error');
@@ -60,23 +61,33 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
     }
     const task = await actions.addTask({ projectId: target.projectId, parentId: target.parentId, ...fields });
     if (!task) return false;
-    reset();
+    resetDraft();
     onAdded?.(task.id);
     return true;
   }
 
-  const add = useSingleFlight(async () => {
-    if (fields.title !== '') await save();
+  const addTask = useSingleFlight(async () => {
+    if (fields.title !== '') await saveDraft();
     inputRef.current?.focus();
   });
-  const draft = { hasUnsavedChanges: fields.title !== '', save };
-  const close = (): void => confirmLeave(draft, onClose);
-  useAndroidBack(close, useIsFocused());
-  useScreenRemovalGuard(draft, reset);
+  const draft = { hasUnsavedChanges: fields.title !== '', save: saveDraft };
+  const requestClose = (): void => confirmLeave(draft, onClose);
+  useAndroidBack(requestClose, useIsFocused());
+  useScreenRemovalGuard(draft, resetDraft);
 
   useEffect(() => {
     inputRef.current?.focus();
   }, [target]);
+
+  // An empty composer closes when the task detail changes, because it can cover the detail's buttons.
+  const openTaskId = useOpenTaskId();
+  const [initialOpenTaskId] = useState(openTaskId);
+  const closeIfEmpty = useEffectEvent(() => {
+    if (!draft.hasUnsavedChanges) onClose();
+  });
+  useEffect(() => {
+    if (openTaskId !== initialOpenTaskId) closeIfEmpty();
+  }, [openTaskId, initialOpenTaskId]);
 
   function changeDates(nextDates: TaskDates): void {
     setDates(nextDates);
@@ -90,7 +101,7 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
         <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.heading}>
           {heading}
         </AppText>
-        <IconButton icon="close" label={strings.common.close} onPress={close} />
+        <IconButton icon="close" label={strings.common.close} onPress={requestClose} />
       </View>
       <TextField
         ref={inputRef}
@@ -103,11 +114,11 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
         error={errorMessages.title}
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={add}
+        onSubmitEditing={addTask}
       />
       <View style={styles.footer}>
         <ComposerDates target={target} dates={dates} onChange={changeDates} />
-        <Button label={strings.common.add} variant="primary" disabled={fields.title === ''} onPress={add} />
+        <Button label={strings.common.add} variant="primary" disabled={fields.title === ''} onPress={addTask} />
       </View>
       {errorMessages.dates !== undefined && <FieldError message={errorMessages.dates} />}
     </View>

@@ -3,15 +3,17 @@ import type { FlatList, ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
+import { createItemLayoutGetter } from '@/components/ui/item-layout';
 import type { TaskNode } from '@/domain/task-tree';
 import { useAppState } from '@/hooks/use-app-store';
 import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
+import { useTreeStructure } from '@/hooks/use-tree-structure';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { DURATION, SPACING } from '@/theme/metrics';
 
-import { createItemLayoutGetter, getRowLayout, GROUP_GAP, PARENT_ROW_HEIGHT, SUBTASK_ROW_HEIGHT } from './row-layout';
+import { getRowLayout, GROUP_GAP, PARENT_ROW_HEIGHT, SUBTASK_ROW_HEIGHT } from './row-layout';
 import { TaskListRow } from './TaskListRow';
 import { useRowReordering } from './use-row-reordering';
 
@@ -33,9 +35,10 @@ export function TaskList(): ReactElement {
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
   const listRef = useRef<FlatList<TaskNode>>(null);
 
+  const structure = useTreeStructure(visibleTree);
   const expandedIds = new Set(expandedTaskIds);
   const { rows, draggedTaskId, getRowKey, handleDragStart, handleDragEnd, handleDrop } = useRowReordering(
-    visibleTree,
+    structure,
     (parent) => isFiltered || expandedIds.has(parent.task.id),
   );
   const getItemLayout = createItemLayoutGetter(
@@ -58,7 +61,7 @@ export function TaskList(): ReactElement {
     const isFollowing = draggedTaskId !== null && node.task.parentId === draggedTaskId;
     return (
       <TaskListRow
-        node={node}
+        taskId={node.task.id}
         layout={layout}
         isLastInGroup={isLastInGroup(rows, index)}
         isFiltered={isFiltered}

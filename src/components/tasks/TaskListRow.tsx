@@ -5,8 +5,8 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import type { TaskNode } from '@/domain/task-tree';
-import { useActions, useDictionary } from '@/hooks/use-app-store';
+import { findTaskNode } from '@/domain/records';
+import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useIsTaskOpen, useTaskEditor } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { DURATION, OPACITY, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
@@ -18,7 +18,7 @@ import { TaskMenuButton } from './TaskMenuButton';
 import { TaskSummary } from './TaskSummary';
 
 interface TaskListRowProps {
-  node: TaskNode;
+  taskId: string;
   layout: RowLayout;
   isLastInGroup: boolean;
   /** Under a filter the list shows every match, so rows can be neither collapsed nor reordered. */
@@ -29,20 +29,23 @@ interface TaskListRowProps {
 }
 
 export const TaskListRow = memo(function TaskListRow({
-  node,
+  taskId,
   layout,
   isLastInGroup,
   isFiltered,
   dragRole,
   onDragStart,
-}: TaskListRowProps): ReactElement {
+}: TaskListRowProps): ReactElement | null {
   const strings = useDictionary();
   const styles = useStyles();
   const actions = useActions();
   const { showComposer } = useTaskEditor();
   const beginDrag = useReorderableDrag();
+  const node = useAppState((state) => findTaskNode(state.records, taskId));
+  const isOpen = useIsTaskOpen(taskId);
+  if (!node) return null;
+
   const { task, subtasks } = node;
-  const isOpen = useIsTaskOpen(task.id);
   const isParent = task.parentId === null;
   const isExpanded = isParent && !isLastInGroup;
   const hasChevron = subtasks.length > 0 && !isFiltered;

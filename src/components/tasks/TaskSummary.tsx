@@ -8,6 +8,7 @@ import { getTaskAttachments } from '@/domain/records';
 import { countOverdueDays, type TaskNode } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useOpenTask } from '@/hooks/use-task-detail';
+import { formatFraction } from '@/i18n/numbers';
 import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
 import type { RowLayout } from './row-layout';
@@ -36,13 +37,13 @@ export function TaskSummary({
   const attachmentCount = useAppState((state) => getTaskAttachments(state.records, task.id).length);
 
   const hasMemo = task.memo.trim() !== '';
-  const progressText = subtaskProgress && `${subtaskProgress.completedCount}/${subtaskProgress.leafCount}`;
+  const progressText = subtaskProgress && formatFraction(subtaskProgress);
   const dateText = range ? strings.dates.formatRange(range) : strings.common.noDates;
   const overdueText = overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount);
   const labelParts = [
     task.title,
     path,
-    subtaskProgress && strings.projects.completedCount(subtaskProgress.completedCount, subtaskProgress.leafCount),
+    subtaskProgress && strings.projects.progressCount(subtaskProgress),
     dateText,
     overdueText,
     hasMemo && strings.tasks.hasMemo,

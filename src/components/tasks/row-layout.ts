@@ -19,16 +19,3 @@ export interface RowLayout {
 export function getRowLayout(rowWidth: number, scale: number): RowLayout {
   return { isWide: rowWidth >= WIDE_MIN_WIDTH, hasBadgeLabel: rowWidth / scale >= BADGE_LABEL_MIN_WIDTH, scale };
 }
-
-interface ItemLayout {
-  index: number;
-  offset: number;
-  length: number;
-}
-
-/** Returns FlatList's `getItemLayout` for rows of known `heights`, which lets it jump to any row without measuring. */
-export function createItemLayoutGetter(heights: readonly number[]): (data: unknown, index: number) => ItemLayout {
-  let totalHeight = 0;
-  const offsets = heights.map((height) => (totalHeight += height) - height);
-  return (_data, index) => ({ index, offset: offsets[index] ?? totalHeight, length: heights[index] ?? 0 });
-}

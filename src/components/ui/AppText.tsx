@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { createThemedStyles } from '@/hooks/use-theme';
 import type { ColorName } from '@/theme/colors';
 import { FONT_FAMILIES, getTextVariant, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+
+import { useTextColorStyles } from './text-colors';
 
 /** CJK symbols, kana and kanji, full-width forms, and the high surrogates of the supplementary kanji planes. */
 const JAPANESE_CHARACTER = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\uD840-\uD8BF]/;
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Limits the system font scale, for text in a box of fixed size. */
@@ -28,7 +29,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   const variantStyles = containsJapanese(textProps.children) ? japaneseStyles : latinStyles;
   const hasScaleLimit = isScaleLimited ?? getTextVariant(variant).isScaleLimited;
   return (
@@ -50,7 +51,3 @@ function createVariantStyles(script: 'latin' | 'japanese'): Record<string, TextS
 
 const latinStyles = createVariantStyles('latin');
 const japaneseStyles = createVariantStyles('japanese');
-
-const useColorStyles = createThemedStyles(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);

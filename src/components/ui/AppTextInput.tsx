@@ -1,19 +1,27 @@
-import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography';
 
 /** `value` and `maxLength` are omitted because both interrupt Japanese input while it is being converted. */
-export interface AppTextInputProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+export interface AppTextInputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
+  /** The form's current text. The input is uncontrolled: changing this does not change what it shows. */
+  text: string;
   ref?: Ref<TextInput>;
 }
 
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+export function AppTextInput({ text, style, ...inputProps }: AppTextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  // When the color or size of the text changes, React Native writes `defaultValue` into the input again.
+  const appearanceKey = `${isDark}:${useWindowDimensions().fontScale}`;
+  const [snapshot, setSnapshot] = useState({ appearanceKey, text });
+  if (snapshot.appearanceKey !== appearanceKey) setSnapshot({ appearanceKey, text });
+
   return (
     <TextInput
+      defaultValue={snapshot.text}
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDictionary } from '@/hooks/use-app-store';
+import { useIsShortWithKeyboard } from '@/hooks/use-keyboard';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -40,9 +41,12 @@ export function Dialog({
   const strings = useDictionary();
   const styles = useStyles();
   const { isCompact, isShort } = useWindowLayout();
+  const isHeaderHidden = useIsShortWithKeyboard();
   const insets = useSafeAreaInsets();
   const isSheet = presentation === 'sheet' || (presentation === 'auto' && isCompact);
   const margins = { marginTop: insets.top + SPACING.sm, marginBottom: isSheet ? 0 : insets.bottom + SPACING.sm };
+  const sideMargin = isSheet ? 0 : SPACING.lg;
+  const sidePadding = { paddingLeft: insets.left + sideMargin, paddingRight: insets.right + sideMargin };
 
   return (
     <>
@@ -51,20 +55,24 @@ export function Dialog({
         behavior="padding"
         // The keyboard covers the bottom inset, which the frame already reserves.
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, isSheet ? styles.sheetContainer : styles.centeredContainer]}
+        style={[styles.container, isSheet ? styles.sheetContainer : styles.centeredContainer, sidePadding]}
       >
         <View
           role="dialog"
+          aria-modal
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={[styles.frame, margins, { maxWidth }, isSheet && [styles.sheet, { paddingBottom: insets.bottom }]]}
         >
-          <View style={[styles.header, isShort && styles.shortHeader]}>
-            <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={strings.common.close} onPress={onDismiss} />
-          </View>
+          {!isHeaderHidden && (
+            <View style={[styles.header, isShort && styles.shortHeader]}>
+              <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={strings.common.close} onPress={onDismiss} />
+            </View>
+          )}
           {isScrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
@@ -82,7 +90,7 @@ export function Dialog({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
   sheetContainer: { justifyContent: 'flex-end' },
-  centeredContainer: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  centeredContainer: { justifyContent: 'center' },
   frame: {
     width: '100%',
     flexShrink: 1,

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
-
-import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useAnnouncement(message);
   return (
-    <AppText role="alert" variant="strongCaption" color="danger">
+    <LiveText role="alert" variant="strongCaption" color="danger">
       {message}
-    </AppText>
+    </LiveText>
   );
 }

@@ -66,6 +66,8 @@ export function Menu({ title, items, anchorRef, onClose }: MenuProps): ReactElem
       <Backdrop isDimmed={false} onDismiss={onClose} />
       <View
         role="dialog"
+        aria-modal
+        collapsable={false}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.popover, anchor ? getPopoverFrame(anchor, items.length, layout, insets) : styles.unmeasured]}

@@ -12,12 +12,10 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
-const MULTILINE_HEIGHT = 112;
+export const MULTILINE_HEIGHT = 112;
 
-interface TextFieldProps extends Omit<AppTextInputProps, 'defaultValue'> {
+interface TextFieldProps extends AppTextInputProps {
   label: string;
-  /** The form's current text. The input is uncontrolled: it shows this at mount, and later changes only update the counter. */
-  text: string;
   maxCharacterCount?: number;
   error?: string;
   /** `heading` is a large borderless input. It and `unlabeled` give `label` only to screen readers. */
@@ -37,7 +35,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
-  const [initialText] = useState(text);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(text);
   const isNearLimit = maxCharacterCount !== undefined && characterCount >= maxCharacterCount * COUNTER_THRESHOLD_RATIO;
@@ -51,7 +48,7 @@ export function TextField({
       )}
       <AppTextInput
         aria-label={label}
-        defaultValue={initialText}
+        text={text}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -30,12 +29,12 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
   const { isCompact } = useWindowLayout();
   const marginBottom = useSafeAreaInsets().bottom + (isCompact ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET);
   const message = toast.message(strings);
-  useAnnouncement(message);
 
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(dismissToast, toast.actions || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast, dismissToast]);
+  }, [toast, message, dismissToast]);
 
   function runAction(action: ToastAction): void {
     dismissToast();

@@ -1,7 +1,19 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { DURATION, OPACITY } from '@/theme/metrics';
+
+/** VoiceOver would not announce a view with one of these roles as a control. */
+const ROLES_WITHOUT_IOS_TRAIT: Role[] = ['tab', 'menuitem'];
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   ref?: Ref<View>;
@@ -12,10 +24,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: a button with a pressed and a disabled state. */
-export function Touchable({ style, pressedStyle, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ role = 'button', style, pressedStyle, ...pressableProps }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={Platform.OS === 'ios' && ROLES_WITHOUT_IOS_TRAIT.includes(role) ? 'button' : role}
       delayLongPress={DURATION.longPress}
       style={({ pressed }) => [
         style,

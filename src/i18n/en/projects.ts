@@ -1,4 +1,7 @@
+import type { Progress } from '@/domain/status';
 import { formatCount, formatNumber } from '@/i18n/numbers';
+
+const NO_TASKS = 'No tasks';
 
 export const projects = {
   title: 'Projects',
@@ -17,9 +20,9 @@ export const projects = {
   namePlaceholder: 'For example, Kitchen renovation',
   nameRequired: 'Enter a name.',
   description: 'Description (optional)',
-  noTasks: 'No tasks',
-  completedCount: (completedCount: number, leafCount: number) =>
-    `${formatNumber(completedCount)} of ${formatNumber(leafCount)} completed`,
+  noTasks: NO_TASKS,
+  progressCount: ({ completedCount, leafCount }: Progress): string =>
+    leafCount === 0 ? NO_TASKS : `${formatNumber(completedCount)} of ${formatNumber(leafCount)} completed`,
   overdueCount: (count: number) => `${formatNumber(count)} overdue`,
   progress: 'Progress',
   deleteTitle: (name: string) => `Delete “${name}”?`,

@@ -24,7 +24,6 @@ export const tasks = {
   moveDown: 'Move down',
   reordered: 'Task reordered',
   detail: 'Task detail',
-  parentTask: 'Parent task',
   openParent: (title: string) => `Open parent task ${title}`,
   menu: 'Task menu',
   title: 'Title',

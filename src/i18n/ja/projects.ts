@@ -1,6 +1,8 @@
 import type * as en from '@/i18n/en/projects';
 import { formatNumber } from '@/i18n/numbers';
 
+const NO_TASKS = 'タスクなし';
+
 export const projects: typeof en.projects = {
   title: 'プロジェクト',
   counterLabel: () => 'プロジェクト',
@@ -18,8 +20,9 @@ export const projects: typeof en.projects = {
   namePlaceholder: '例：キッチンのリフォーム',
   nameRequired: 'プロジェクト名を入力してください。',
   description: '説明（任意）',
-  noTasks: 'タスクなし',
-  completedCount: (completedCount, leafCount) => `${formatNumber(leafCount)}件中${formatNumber(completedCount)}件完了`,
+  noTasks: NO_TASKS,
+  progressCount: ({ completedCount, leafCount }) =>
+    leafCount === 0 ? NO_TASKS : `${formatNumber(leafCount)}件中${formatNumber(completedCount)}件完了`,
   overdueCount: (count) => `期限超過${formatNumber(count)}件`,
   progress: '進捗',
   deleteTitle: (name) => `「${name}」を削除しますか？`,

@@ -25,7 +25,6 @@ export const tasks: typeof en.tasks = {
   moveDown: '下へ移動',
   reordered: '並べ替えました',
   detail: 'タスクの詳細',
-  parentTask: '親タスク',
   openParent: (title) => `親タスク${title}を開く`,
   menu: 'タスクのメニュー',
   title: 'タスク名',

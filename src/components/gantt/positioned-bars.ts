@@ -11,10 +11,10 @@ import {
 import type { ItemRow } from '@/domain/gantt/rows';
 import { shiftRange } from '@/domain/shift';
 
-import type { ChartLayout, PlacedRow } from './chart-layout';
+import type { ChartLayout, PositionedRow } from './chart-layout';
 import type { ActiveDrag } from './use-bar-drag';
 
-export interface PlacedBar {
+export interface PositionedBar {
   row: ItemRow;
   top: number;
   range: DayRange;
@@ -31,13 +31,13 @@ function getDisplayedRange(row: ItemRow, range: DayRange, activeDrag: ActiveDrag
   return followsDrag ? shiftRange(range, activeDrag.dayCount) : range;
 }
 
-/** Lists the bars of `placedRows`, on screen or not. */
-export function placeBars(
-  placedRows: readonly PlacedRow[],
+/** Lists the bars of `positionedRows`, on screen or not. */
+export function positionBars(
+  positionedRows: readonly PositionedRow[],
   { timeline, visibleDays, viewportWidth, rowScale }: ChartLayout,
   activeDrag: ActiveDrag | null,
-): PlacedBar[] {
-  return placedRows.flatMap(({ row, top }): PlacedBar | [] => {
+): PositionedBar[] {
+  return positionedRows.flatMap(({ row, top }): PositionedBar | [] => {
     if (row.kind === 'section' || !row.range) return [];
     const range = getDisplayedRange(row, row.range, activeDrag);
     const isLifted = row === activeDrag?.row;
