@@ -26,5 +26,7 @@ export const ProjectViewContext = createContext<ProjectView | null>(null);
 export function useProjectView(): ProjectView & { openComposer: () => void } {
   const view = useRequiredContext(ProjectViewContext, 'ProjectViewProvider');
   const { showComposer } = useTaskEditor();
-  return { ...view, openComposer: () => showComposer({ projectId: view.projectId, parentId: null }) };
+  const { projectId } = view;
+  const openComposer = (): void => showComposer({ projectId, parentId: null });
+  return { ...view, openComposer };
 }

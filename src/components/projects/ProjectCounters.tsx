@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { Counter, CounterRow } from '@/components/ui/Counter';
 import { countOverdueTasks } from '@/domain/agenda';
 import { summarizeProject } from '@/domain/project-summary';
+import { getTaskTree } from '@/domain/records';
 import { getProgressPercent } from '@/domain/status';
-import type { TaskTree } from '@/domain/task-tree';
-import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useAppState, useDeferredAppState, useDictionary } from '@/hooks/use-app-store';
 import { formatNumber } from '@/i18n/numbers';
 
-export function ProjectCounters({ tree }: { tree: TaskTree }): ReactElement {
+export function ProjectCounters({ projectId }: { projectId: string }): ReactElement {
   const strings = useDictionary();
+  const tree = useDeferredAppState((state) => getTaskTree(state.records, projectId));
   const today = useAppState((state) => state.today);
   const summary = summarizeProject(tree);
   const overdueCount = countOverdueTasks(tree, today);

@@ -27,18 +27,17 @@ interface ProjectHeaderProps {
   controls?: ReactNode;
 }
 
-export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactElement | null {
+export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactElement {
   const strings = useDictionary();
   const navigation = useNavigation();
-  const { projectId, tree, isFiltered, clearFilter, openComposer } = useProjectView();
-  const project = useAppState((state) => state.records.projects.get(projectId));
+  const { projectId, tree, filter, isFiltered, setFilter, clearFilter, revealTask, openComposer } = useProjectView();
+  const name = useAppState((state) => state.records.projects.get(projectId)?.name ?? '');
   const { isCompact, isShort, rowScale } = useWindowLayout();
   const width = useProjectPaneWidth() / rowScale;
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   if (!isFocused && isSearchRequested) setIsSearchRequested(false);
-  if (!project) return null;
 
   const hasTasks = tree.length > 0;
   const hasCounters = tab === 'list' && !isShort && !(isCompact && isKeyboardVisible);
@@ -61,7 +60,7 @@ export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactEleme
           <IconButton icon="arrow-back" label={strings.common.back} onPress={() => navigation.getParent()?.goBack()} />
         )}
         <ProjectTitle
-          name={project.name}
+          name={name}
           isLarge={!isCompact && !isShort && width >= LARGE_TITLE_MIN_WIDTH}
           summary={hasSummary ? summarizeProject(tree) : undefined}
         />
@@ -73,7 +72,7 @@ export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactEleme
             onPress={toggleSearch}
           />
         )}
-        <ProjectMenuButton project={project} tab={tab} />
+        <ProjectMenuButton projectId={projectId} projectName={name} tab={tab} onTasksAdded={revealTask} />
         {!isCompact && (
           <IconButton
             icon="add"
@@ -84,11 +83,17 @@ export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactEleme
           />
         )}
       </View>
-      {hasCounters && <ProjectCounters tree={tree} />}
+      {hasCounters && <ProjectCounters projectId={projectId} />}
       {!hasInlineControls && controls}
       {/* Its input is uncontrolled, so it remounts to show what was typed on the other tab. */}
       {isSearchShown && (
-        <SearchBar key={String(isFocused)} autoFocus={isSearchRequested} onFocus={() => setIsSearchRequested(true)} />
+        <SearchBar
+          key={String(isFocused)}
+          filter={filter}
+          onChange={setFilter}
+          autoFocus={isSearchRequested}
+          onFocus={() => setIsSearchRequested(true)}
+        />
       )}
     </View>
   );

@@ -5,23 +5,28 @@ import { OutlineDialog } from '@/components/outline/OutlineDialog';
 import { ShiftDialog } from '@/components/reshape/ShiftDialog';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuRow';
-import type { Project } from '@/domain/schemas';
-import { isLeaf } from '@/domain/task-tree';
-import { useActions, useDictionary } from '@/hooks/use-app-store';
+import { getProject, getTaskTree } from '@/domain/records';
+import { isLeaf, type TaskTree } from '@/domain/task-tree';
+import { useAppStore, useDictionary } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { useProjectView } from '@/hooks/use-project-view';
 
 import { useProjectMenuItems } from './use-project-menu-items';
 
-export function ProjectMenuButton({ project, tab }: { project: Project; tab: 'list' | 'gantt' }): ReactElement {
+interface ProjectMenuButtonProps {
+  projectId: string;
+  projectName: string;
+  tab: 'list' | 'gantt';
+  onTasksAdded: (firstTaskId: string) => void;
+}
+
+export function ProjectMenuButton({ projectId, projectName, tab, onTasksAdded }: ProjectMenuButtonProps): ReactElement {
   const strings = useDictionary();
-  const actions = useActions();
+  const { store, actions } = useAppStore();
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const createSharedItems = useProjectMenuItems();
-  const { projectId, tree, revealTask } = useProjectView();
 
-  function createExpansionItems(): MenuItem[] {
+  function createExpansionItems(tree: TaskTree): MenuItem[] {
     const parentIds = tree.filter((node) => !isLeaf(node)).map((node) => node.task.id);
     if (parentIds.length === 0) return [];
     const setExpanded = (isExpanded: boolean): unknown =>
@@ -35,6 +40,8 @@ export function ProjectMenuButton({ project, tab }: { project: Project; tab: 'li
   }
 
   function createItems(): MenuItem[] {
+    const { records } = store.getState();
+    const tree = getTaskTree(records, projectId);
     const shiftItem: MenuItem = {
       label: strings.shift.title,
       icon: 'update',
@@ -44,17 +51,17 @@ export function ProjectMenuButton({ project, tab }: { project: Project; tab: 'li
       {
         label: strings.outline.title,
         icon: 'content-paste',
-        onPress: () => openOverlay(OutlineDialog, { projectId, onAdded: revealTask }),
+        onPress: () => openOverlay(OutlineDialog, { projectId, onAdded: onTasksAdded }),
       },
       ...(tree.some((node) => node.range) ? [shiftItem] : []),
-      ...createExpansionItems(),
-      ...createSharedItems(project, (copyId) =>
+      ...createExpansionItems(tree),
+      ...createSharedItems(getProject(records, projectId), (copyId) =>
         navigation.dispatch(StackActions.replace('Project', { projectId: copyId })),
       ),
     ];
   }
 
   return (
-    <MenuButton testID="project-menu" label={strings.projects.menu} title={project.name} createItems={createItems} />
+    <MenuButton testID="project-menu" label={strings.projects.menu} title={projectName} createItems={createItems} />
   );
 }

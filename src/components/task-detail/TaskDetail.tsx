@@ -85,7 +85,7 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
             label: strings.common.delete,
             icon: 'delete-outline',
             variant: 'destructive',
-            onPress: () => confirmDeletion(node),
+            onPress: () => confirmDeletion(node.task.id),
           }}
           primary={{ label: strings.common.save, onPress: saveAndClose }}
         />

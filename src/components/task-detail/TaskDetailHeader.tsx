@@ -39,7 +39,7 @@ export function TaskDetailHeader({ node }: { node: TaskNode }): ReactElement {
       ) : (
         <View style={styles.container}>{name}</View>
       )}
-      <TaskMenuButton node={node} label={strings.tasks.menu} />
+      <TaskMenuButton taskId={node.task.id} title={node.task.title} label={strings.tasks.menu} />
       <IconButton icon="close" label={strings.common.close} onPress={() => openTask(null)} />
     </View>
   );

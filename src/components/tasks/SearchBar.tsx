@@ -8,10 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { Touchable } from '@/components/ui/Touchable';
 import { TASK_STATUSES } from '@/domain/schemas';
-import type { StatusFilter } from '@/domain/task-filter';
+import type { StatusFilter, TaskFilter } from '@/domain/task-filter';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { useProjectView } from '@/hooks/use-project-view';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { MAX_FONT_SCALE } from '@/theme/typography';
@@ -21,11 +20,17 @@ import { STATUS_ICONS } from './status-icons';
 const STATUS_FILTERS: StatusFilter[] = ['all', ...TASK_STATUSES, 'overdue'];
 const FILTER_ICONS: Record<StatusFilter, IconName> = { all: 'filter-list', ...STATUS_ICONS, overdue: 'error' };
 
-export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus: () => void }): ReactElement {
+interface SearchBarProps {
+  filter: TaskFilter;
+  onChange: (filter: TaskFilter) => void;
+  autoFocus: boolean;
+  onFocus: () => void;
+}
+
+export function SearchBar({ filter, onChange, autoFocus, onFocus }: SearchBarProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
   const openOverlay = useOpenOverlay();
-  const { filter, setFilter } = useProjectView();
   const inputRef = useRef<TextInput>(null);
   const filterButtonRef = useRef<View>(null);
   const labels: Record<StatusFilter, string> = {
@@ -44,7 +49,7 @@ export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus:
       label: labels[status],
       icon: FILTER_ICONS[status],
       isSelected: status === filter.status,
-      onPress: () => setFilter({ ...filter, status }),
+      onPress: () => onChange({ ...filter, status }),
     }));
     openOverlay(Menu, { title: strings.tasks.status, items, anchorRef: filterButtonRef });
   }
@@ -59,7 +64,7 @@ export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus:
           placeholder={strings.tasks.search}
           text={filter.query}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onChangeText={(query) => setFilter({ ...filter, query })}
+          onChangeText={(query) => onChange({ ...filter, query })}
           onFocus={onFocus}
           autoFocus={autoFocus}
           autoCapitalize="none"
@@ -70,7 +75,7 @@ export function SearchBar({ autoFocus, onFocus }: { autoFocus: boolean; onFocus:
           <IconButton
             icon="close"
             label={strings.tasks.clearSearch}
-            onPress={() => setFilter({ ...filter, query: '' })}
+            onPress={() => onChange({ ...filter, query: '' })}
           />
         )}
       </View>

@@ -1,21 +1,20 @@
 import { memo, type ReactElement } from 'react';
-import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import { type AccessibilityActionEvent, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { findTaskNode } from '@/domain/records';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useIsTaskOpen, useTaskEditor } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { DURATION, OPACITY, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { OPACITY, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { GroupedRow } from './GroupedRow';
 import { GROUP_GAP, PARENT_ROW_HEIGHT, type RowLayout, SUBTASK_ROW_HEIGHT } from './row-layout';
 import { StatusBadge } from './StatusBadge';
-import { TaskMenuButton } from './TaskMenuButton';
 import { TaskSummary } from './TaskSummary';
+import { WideRowControls } from './WideRowControls';
 
 interface TaskListRowProps {
   taskId: string;
@@ -45,19 +44,20 @@ export const TaskListRow = memo(function TaskListRow({
   const isOpen = useIsTaskOpen(taskId);
   if (!node) return null;
 
-  const { task, subtasks } = node;
-  const isParent = task.parentId === null;
+  const { subtasks } = node;
+  const { projectId, parentId, title } = node.task;
+  const isParent = parentId === null;
   const isExpanded = isParent && !isLastInGroup;
   const hasChevron = subtasks.length > 0 && !isFiltered;
   const isLifted = dragRole === 'lifted';
 
   function startDrag(): void {
-    onDragStart(task.id);
+    onDragStart(taskId);
     beginDrag();
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    void actions.reorderTaskBy(task.id, nativeEvent.actionName === 'moveUp' ? -1 : 1);
+    void actions.reorderTaskBy(taskId, nativeEvent.actionName === 'moveUp' ? -1 : 1);
   }
 
   const reorderProps = !isFiltered && {
@@ -71,7 +71,7 @@ export const TaskListRow = memo(function TaskListRow({
 
   return (
     <GroupedRow
-      testID={`task-row-${task.id}`}
+      testID={`task-row-${taskId}`}
       isFirst={isParent || isLifted}
       isLast={isLastInGroup || isLifted}
       isSelected={isOpen}
@@ -85,9 +85,9 @@ export const TaskListRow = memo(function TaskListRow({
       {hasChevron && (
         <IconButton
           icon={isExpanded ? 'expand-more' : 'chevron-right'}
-          label={isExpanded ? strings.tasks.collapse(task.title) : strings.tasks.expand(task.title)}
+          label={isExpanded ? strings.tasks.collapse(title) : strings.tasks.expand(title)}
           aria-expanded={isExpanded}
-          onPress={() => actions.toggleTaskExpanded(task.id)}
+          onPress={() => actions.toggleTaskExpanded(taskId)}
         />
       )}
       <TaskSummary
@@ -108,23 +108,13 @@ export const TaskListRow = memo(function TaskListRow({
         <IconButton
           icon="playlist-add"
           color="accent"
-          label={strings.tasks.addSubtaskTo(task.title)}
-          onPress={() => showComposer({ projectId: task.projectId, parentId: task.id })}
+          label={strings.tasks.addSubtaskTo(title)}
+          onPress={() => showComposer({ projectId, parentId: taskId })}
         />
       )}
       <StatusBadge node={node} layout={layout} />
-      {layout.isWide && <TaskMenuButton node={node} label={strings.common.menuFor(task.title)} />}
-      {layout.isWide && !isFiltered && (
-        // Screen readers reorder through the row's actions instead.
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onLongPress={startDrag}
-          delayLongPress={DURATION.longPress}
-          style={({ pressed }) => [styles.handle, pressed && styles.pressedHandle]}
-        >
-          <Icon name="drag-indicator" />
-        </Pressable>
+      {layout.isWide && (
+        <WideRowControls taskId={taskId} title={title} onDragStart={isFiltered ? undefined : startDrag} />
       )}
     </GroupedRow>
   );
@@ -144,12 +134,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
   },
-  handle: {
-    width: TOUCH_TARGET_SIZE,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: -SPACING.xs,
-  },
-  pressedHandle: { opacity: OPACITY.pressed },
 }));

@@ -1,18 +1,20 @@
 import { ConfirmDeleteDialog } from '@/components/ui/ConfirmDeleteDialog';
-import type { TaskNode } from '@/domain/task-tree';
-import { useActions, useDictionary } from '@/hooks/use-app-store';
+import { getTaskNode } from '@/domain/records';
+import { useAppStore, useDictionary } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 
-export function useConfirmTaskDeletion(): (node: TaskNode) => void {
+export function useConfirmTaskDeletion(): (taskId: string) => void {
   const strings = useDictionary();
   const openOverlay = useOpenOverlay();
-  const { deleteTask } = useActions();
-  return ({ task, subtaskProgress }) =>
+  const { store, actions } = useAppStore();
+  return (taskId) => {
+    const { task, subtaskProgress } = getTaskNode(store.getState().records, taskId);
     openOverlay(ConfirmDeleteDialog, {
       title: strings.tasks.deleteTitle(task.title),
       message: subtaskProgress
         ? strings.tasks.deleteParentMessage(subtaskProgress.leafCount)
         : strings.tasks.deleteMessage,
-      onConfirm: () => deleteTask(task.id),
+      onConfirm: () => actions.deleteTask(taskId),
     });
+  };
 }
