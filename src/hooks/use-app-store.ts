@@ -1,4 +1,4 @@
-import { createContext, useDeferredValue } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Dictionary } from '@/i18n/dictionaries';
@@ -20,11 +20,6 @@ export function useAppStore(): AppStore {
 /** `select` must return a primitive or an object that the state already holds. */
 export function useAppState<Value>(select: (state: AppState) => Value): Value {
   return useStore(useAppStore().store, select);
-}
-
-/** For totals, which can follow a change a frame later, so that they do not delay the row that the user tapped. */
-export function useDeferredAppState<Value>(select: (state: AppState) => Value): Value {
-  return useDeferredValue(useAppState(select));
 }
 
 export function useActions(): Actions {

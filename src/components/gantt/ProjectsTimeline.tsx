@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeRanges } from '@/domain/dates';
 import { getSectionId, type ItemRow, listProjectRows } from '@/domain/gantt/rows';
-import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useDictionary } from '@/hooks/use-app-store';
+import { useFocusedAppState } from '@/hooks/use-focused-app-state';
 import { useContentWidth } from '@/hooks/use-task-detail';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
@@ -22,7 +23,7 @@ interface ProjectsTimelineProps {
 /** The read-only chart of all projects. Each project starts collapsed to its summary bar. */
 export function ProjectsTimeline({ onOpenProject }: ProjectsTimelineProps): ReactElement {
   const strings = useDictionary();
-  const records = useAppState((state) => state.records);
+  const records = useFocusedAppState((state) => state.records);
   const [columnScale, setColumnScale] = useState<ColumnScale>('week');
   const { chartRef, scale, selectScale, showToday } = useChartControls(columnScale, setColumnScale);
   const { gutter, isShort } = useWindowLayout();

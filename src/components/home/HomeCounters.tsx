@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Counter, CounterRow } from '@/components/ui/Counter';
 import { countAgendaTasks } from '@/domain/agenda';
-import { useAppState, useDeferredAppState, useDictionary } from '@/hooks/use-app-store';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useFocusedAppState } from '@/hooks/use-focused-app-state';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatNumber } from '@/i18n/numbers';
 
@@ -10,7 +11,7 @@ export function HomeCounters({ onOpenAgenda }: { onOpenAgenda: () => void }): Re
   const strings = useDictionary();
   const isLarge = !useWindowLayout().isCompact;
   const projectCount = useAppState((state) => state.records.projects.size);
-  const trees = useDeferredAppState((state) => state.records.treesByProjectId);
+  const trees = useFocusedAppState((state) => state.records.treesByProjectId);
   const today = useAppState((state) => state.today);
   const counts = countAgendaTasks(trees.values(), today);
   return (

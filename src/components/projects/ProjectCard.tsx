@@ -13,7 +13,8 @@ import { summarizeProject } from '@/domain/project-summary';
 import { getTaskTree } from '@/domain/records';
 import type { Project } from '@/domain/schemas';
 import { getProgressPercent } from '@/domain/status';
-import { useAppState, useDeferredAppState, useDictionary } from '@/hooks/use-app-store';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useFocusedAppState } from '@/hooks/use-focused-app-state';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme/metrics';
@@ -33,7 +34,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onOpen }:
   const openOverlay = useOpenOverlay();
   const createMenuItems = useProjectMenuItems();
   const menuButtonRef = useRef<View>(null);
-  const tree = useDeferredAppState((state) => getTaskTree(state.records, project.id));
+  const tree = useFocusedAppState((state) => getTaskTree(state.records, project.id));
   const today = useAppState((state) => state.today);
 
   const summary = summarizeProject(tree);

@@ -5,12 +5,12 @@ import { countOverdueTasks } from '@/domain/agenda';
 import { summarizeProject } from '@/domain/project-summary';
 import { getTaskTree } from '@/domain/records';
 import { getProgressPercent } from '@/domain/status';
-import { useAppState, useDeferredAppState, useDictionary } from '@/hooks/use-app-store';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { formatNumber } from '@/i18n/numbers';
 
 export function ProjectCounters({ projectId }: { projectId: string }): ReactElement {
   const strings = useDictionary();
-  const tree = useDeferredAppState((state) => getTaskTree(state.records, projectId));
+  const tree = useAppState((state) => getTaskTree(state.records, projectId));
   const today = useAppState((state) => state.today);
   const summary = summarizeProject(tree);
   const overdueCount = countOverdueTasks(tree, today);

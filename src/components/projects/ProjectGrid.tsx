@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sortProjects } from '@/domain/project-rules';
-import { useDeferredAppState } from '@/hooks/use-app-store';
+import { useFocusedAppState } from '@/hooks/use-focused-app-state';
 import { useContentWidth } from '@/hooks/use-task-detail';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
@@ -20,7 +20,7 @@ function countColumns(width: number): number {
 }
 
 export function ProjectGrid({ onOpenProject }: { onOpenProject: (projectId: string) => void }): ReactElement {
-  const projects = useDeferredAppState((state) => state.records.projects);
+  const projects = useFocusedAppState((state) => state.records.projects);
   const { gutter, height } = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const width = useContentWidth();

@@ -80,7 +80,7 @@ export function TaskList(): ReactElement {
       renderItem={renderRow}
       getItemLayout={getItemLayout}
       initialNumToRender={Math.ceil((height - MIN_HEADER_HEIGHT) / PARENT_ROW_HEIGHT)}
-      windowSize={5}
+      windowSize={3}
       panGesture={panGesture}
       onDragEnd={handleDragEnd}
       onReorder={handleDrop}
