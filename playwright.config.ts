@@ -9,6 +9,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'screens.ts', timeout: 900_000, workers: 1 },
   ],
   fullyParallel: true,
   workers: 2,
@@ -21,5 +22,8 @@ export default defineConfig({
     hasTouch: true,
     launchOptions: BROWSER_LAUNCH_OPTIONS,
   },
-  webServer: { command: `sirv ${PREVIEW_DIRECTORY} --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+  webServer: {
+    command: `sirv ${PREVIEW_DIRECTORY} --single --maxage 3600 --quiet --host 127.0.0.1 --port ${PORT}`,
+    port: PORT,
+  },
 });

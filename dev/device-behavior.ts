@@ -32,10 +32,16 @@ function reportMovedViews(): void {
   for (const type of ['pointerup', 'pointercancel']) addEventListener(type, () => clearTimeout(timeoutId), true);
 }
 
-/** On a device, a multi-line input grows with its text and a long press selects nothing. */
+/**
+ * On a device, a multi-line input grows with its text and a long press selects nothing. An input that fades in can also
+ * take the focus, whereas Reanimated mounts it hidden in a browser.
+ */
 function addDeviceStyles(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content } body { user-select: none; overscroll-behavior: none }';
+  style.textContent = `
+    textarea { field-sizing: content }
+    body { user-select: none; overscroll-behavior: none }
+    [style*="visibility: hidden"] { visibility: visible !important }`;
   document.head.append(style);
 }
 

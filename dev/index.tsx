@@ -1,6 +1,5 @@
-import { registerRootComponent } from 'expo';
-
 import { App } from '@/App';
+import { registerRootComponent } from 'expo';
 
 import { createBrowserServices, withFullDisk } from './browser-services';
 import { emulateDeviceBehavior } from './device-behavior';

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { createEntries, createPlan } from '../__tests__/support/plans';
 import { createTouchscreen, getButton, getCenter, openPreview } from './support/preview';
+import { createEntries, createPlan } from '../__tests__/support/plans';
 
 const LONG_PRESS_MS = 600;
 

@@ -1,6 +1,6 @@
+import { countOverdueTasks } from '@/domain/agenda';
 import { toDayRange, toEpochDay } from '@/domain/dates';
 import { sortProjects } from '@/domain/project-rules';
-import { countOverdueTasks } from '@/domain/agenda';
 import { summarizeProject } from '@/domain/project-summary';
 import { buildTaskTree } from '@/domain/task-tree';
 

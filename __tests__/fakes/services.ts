@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { version } from '../../package.json';
 import { createFakeFileStore } from './file-store';
 import { createFakeKeyValueStore } from './key-value-store';
 import { FakePdfViewer } from './pdf-viewer';
 import { createFakePickers } from './pickers';
+import { version } from '../../package.json';
 
 /** `entries` is the initial content of the key-value store. The other options replace a service. */
 export function createFakeServices({ entries = {}, ...overrides } = {}) {

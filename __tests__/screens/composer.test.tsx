@@ -105,3 +105,23 @@ test('an empty composer closes when a task is opened', async () => {
 
   expect(screen.queryByLabelText(TITLE_FIELD)).toBeNull();
 });
+
+test('"After previous task" keeps the chosen duration', async () => {
+  const services = await enterNewTask('Build', [{ title: 'Design', endDate: '2026-06-09' }]);
+
+  await press('3 days');
+  await press('After previous task');
+  await press('Add');
+
+  expect(readStoredTask(services, 'Build')).toMatchObject({ startDate: '2026-06-10', endDate: '2026-06-12' });
+});
+
+test('the first subtask of a parent follows the previous parent', async () => {
+  const services = await enterNewTask('Cut', [{ title: 'Design', endDate: '2026-06-09' }, { title: 'Build' }]);
+
+  await press('Add subtask to Build');
+  await press('1 day');
+  await press('Add');
+
+  expect(readStoredTask(services, 'Cut').startDate).toBe('2026-06-10');
+});

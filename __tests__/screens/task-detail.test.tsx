@@ -228,14 +228,15 @@ describe('the date dialog', () => {
     expect(readStoredTask(services, 'Sketch')).toMatchObject({ startDate: '2026-06-01', endDate: null });
   });
 
-  test('jumps to another year', async () => {
+  test('jumps to another year and month', async () => {
     await launchDetail('Build');
     await press('Start date, Not set');
 
     await press('May 2026, choose a year');
     await press('2029', 'radio');
+    await press('Mar', 'radio');
 
-    expect(screen.getByRole('button', { name: 'Tuesday, May 1, 2029' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Thursday, March 1, 2029' })).toBeOnTheScreen();
   });
 
   test('names a Japanese holiday on a tap', async () => {

@@ -3,8 +3,8 @@ import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { App } from '@/App';
 
-import { createFakeServices } from '../fakes/services';
 import { createEntries } from './plans';
+import { createFakeServices } from '../fakes/services';
 
 export const TABLET = { width: 1194, height: 834 };
 export const TABLET_PORTRAIT = { width: 834, height: 1194 };

@@ -1,8 +1,8 @@
 import { getTaskAttachments } from '@/domain/records';
 
-import { createFakeServices } from '../fakes/services';
 import { createEntries, createPlan } from './plans';
 import { loadStore } from './store';
+import { createFakeServices } from '../fakes/services';
 
 /** Loads a store whose parent task "Design" has the subtask "Sketch". The returned functions act on "Sketch". */
 export async function loadAttachmentStore(serviceOverrides = {}) {

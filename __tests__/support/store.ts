@@ -2,8 +2,8 @@ import { applyChanges } from '@/domain/change-set';
 import { EMPTY_RECORDS } from '@/domain/records';
 import { createAppStore } from '@/store/create-app-store';
 
-import { createFakeServices } from '../fakes/services';
 import { createEntries } from './plans';
+import { createFakeServices } from '../fakes/services';
 
 export function createRecords(...plans) {
   return applyChanges(EMPTY_RECORDS, {

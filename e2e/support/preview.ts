@@ -15,8 +15,8 @@ function writeEntries(entries) {
 /** Opens the preview with `entries` stored. `now` sets the page's clock, which then keeps running. */
 export async function openPreview(page, { entries = {}, path = '/', now } = {}) {
   if (now) await page.clock.setSystemTime(new Date(now));
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
+  // Any file of the preview gives access to its database without starting the app.
+  await page.goto('/metadata.json');
   await page.evaluate(writeEntries, entries);
   await page.goto(path);
 }

@@ -1,6 +1,6 @@
-import { DICTIONARIES } from '../../src/i18n/dictionaries';
-import { createEntries, createPlan } from '../../__tests__/support/plans';
 import { openPreview } from './preview';
+import { createEntries, createPlan } from '../../__tests__/support/plans';
+import { DICTIONARIES } from '../../src/i18n/dictionaries';
 
 const NOW = '2026-05-01T09:00';
 const LONG_TEXT = {
@@ -36,7 +36,7 @@ export function createDriver(page, language) {
       page
         .getByTestId(/^task-row-/)
         .nth(index)
-        .getByRole('button', { name: /, / })
+        .getByRole('button', { name: /, |、/ })
         .first()
         .click(),
     async openSampleTask(switches) {

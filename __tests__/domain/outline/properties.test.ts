@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import * as fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 
 import { createOutlineTasks } from '@/domain/outline/outline-tasks';
 import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { MAX_DAY, MIN_DAY, toEpochDay, toIsoDate } from '@/domain/dates';
 import { TASK_STATUSES } from '@/domain/schemas';
 
-import { FULL_JAPANESE_MEMO } from '../../support/storage';
 import { COMMANDS } from './commands';
+import { FULL_JAPANESE_MEMO } from '../../support/storage';
 
 const MAX_STEP_COUNT = 40;
 const JUNE_1 = toEpochDay('2026-06-01');

@@ -2,8 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { LiveText } from '@/components/ui/LiveText';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { getTaskAttachments } from '@/domain/records';
 import type { Attachment } from '@/domain/schemas';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';

@@ -43,7 +43,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={strings.common.joinDetails(labelParts)}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(day)}
       style={styles.target}

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LiveText } from '@/components/ui/LiveText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Touchable } from '@/components/ui/Touchable';
+import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/months';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { type CalendarSelection, CalendarSelectionContext } from './CalendarDay';
-import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/months';
 import { MonthGrid } from './MonthGrid';
-import { YearGrid, YEARS_PER_PAGE } from './YearGrid';
+import { MonthOptions, OPTION_COUNT } from './MonthOptions';
 
 /** Six weeks and the weekday labels, so the dialog keeps its height from month to month. */
 const GRID_HEIGHT = 6 * TOUCH_TARGET_SIZE + SPACING.lg;
@@ -21,19 +21,20 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
   const today = useAppState((state) => state.today);
   const focusDay = selection.selectedDay ?? selection.range?.startDay ?? today;
   const [view, setView] = useState({ focusDay, monthIndex: toMonthIndex(focusDay) });
-  const [isChoosingYear, setIsChoosingYear] = useState(false);
+  const [pickerUnit, setPickerUnit] = useState<'year' | 'month' | null>(null);
+  const isChoosingYear = pickerUnit === 'year';
   // A preset can select a day in another month.
   if (view.focusDay !== focusDay) setView({ focusDay, monthIndex: toMonthIndex(focusDay) });
 
   const { monthIndex } = view;
   const firstDay = getFirstDayOfMonth(clampMonthIndex(monthIndex));
   const monthTitle = dates.formatMonthAndYear(firstDay);
-  const step = isChoosingYear ? YEARS_PER_PAGE * MONTHS_PER_YEAR : 1;
+  const step = isChoosingYear ? OPTION_COUNT * MONTHS_PER_YEAR : 1;
   const showMonth = (nextIndex: number): void => setView({ focusDay, monthIndex: clampMonthIndex(nextIndex) });
 
-  function selectYear(nextIndex: number): void {
+  function selectOption(nextIndex: number): void {
     showMonth(nextIndex);
-    setIsChoosingYear(false);
+    setPickerUnit(isChoosingYear ? 'month' : null);
   }
 
   return (
@@ -46,12 +47,12 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         />
         <Touchable
           aria-label={dates.chooseYear(monthTitle)}
-          aria-expanded={isChoosingYear}
-          onPress={() => setIsChoosingYear(!isChoosingYear)}
+          aria-expanded={pickerUnit !== null}
+          onPress={() => setPickerUnit(pickerUnit ? null : 'year')}
           style={styles.title}
         >
           <LiveText variant="cardTitle">{monthTitle}</LiveText>
-          <Icon name={isChoosingYear ? 'arrow-drop-up' : 'arrow-drop-down'} />
+          <Icon name={pickerUnit ? 'arrow-drop-up' : 'arrow-drop-down'} />
         </Touchable>
         <IconButton
           icon="chevron-right"
@@ -61,8 +62,8 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
       </View>
       <View style={styles.grid}>
         <CalendarSelectionContext value={selection}>
-          {isChoosingYear ? (
-            <YearGrid monthIndex={monthIndex} onSelect={selectYear} />
+          {pickerUnit ? (
+            <MonthOptions unit={pickerUnit} monthIndex={monthIndex} onSelect={selectOption} />
           ) : (
             <MonthGrid firstDay={firstDay} />
           )}

@@ -46,7 +46,7 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
 
   return (
     <Touchable
-      aria-label={strings.gantt.joinDetails([row.title, strings.statuses[row.status], dates])}
+      aria-label={strings.common.joinDetails([row.title, strings.statuses[row.status], dates])}
       onPress={() => onOpenRow(row)}
       onLongPress={onCommitDrag && ignoreLongPress}
       style={[styles.target, { top, left: left - padding, width: width + 2 * padding, height: ROW_HEIGHT * rowScale }]}

@@ -23,7 +23,7 @@ function describeHolidays(range: DayRange, strings: Dictionary, language: Langua
     const name = getHolidayName(day, language);
     return name ? strings.gantt.holiday(strings.dates.formatMonthAndDay(day), name) : [];
   });
-  return strings.gantt.joinDetails(descriptions);
+  return strings.common.joinDetails(descriptions);
 }
 
 interface HolidayButtonProps {

@@ -8,8 +8,8 @@ import type { ItemRow } from '@/domain/gantt/rows';
 import { countOverdueDays } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { withOpacity } from '@/theme/colors';
 import { formatFraction } from '@/i18n/numbers';
+import { withOpacity } from '@/theme/colors';
 import { BORDER_WIDTH, ICON_SIZE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { getTitleInsets, isNarrowTitleColumn } from './chart-layout';
@@ -52,7 +52,7 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
   return (
     <View style={[styles.row, { top, height }, hasDivider && styles.divider, isHighlighted && styles.highlight]}>
       <Touchable
-        aria-label={strings.gantt.joinDetails(details)}
+        aria-label={strings.common.joinDetails(details)}
         onPress={() => onOpenRow(row)}
         pressedStyle={styles.pressedCell}
         style={[

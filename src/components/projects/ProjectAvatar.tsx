@@ -9,9 +9,11 @@ import { getProjectColor, PROJECT_TINT_OPACITY } from '@/theme/themes';
 
 const SIZES = { large: 42, small: 28 };
 
-/** Skips leading brackets and symbols, as in 【至急】, unless the name has nothing else. */
+const COMPANY_PREFIX = /^(株式|有限|合同)会社/;
+
+/** Skips a company prefix, and leading brackets and symbols as in 【至急】, unless the name has nothing else. */
 function getInitial(name: string): string {
-  const [initial = ''] = /[\p{L}\p{N}]/u.exec(name) ?? [...name];
+  const [initial = ''] = /[\p{L}\p{N}]/u.exec(name.replace(COMPANY_PREFIX, '')) ?? [...name];
   return initial.toUpperCase();
 }
 

@@ -52,7 +52,7 @@ export const ProjectCard = memo(function ProjectCard({ project, width, onOpen }:
     <Card style={{ width }}>
       <Touchable
         testID={`project-card-${project.id}`}
-        aria-label={[project.name, dateText, countText, overdueText, `${percent}%`].filter(Boolean).join(', ')}
+        aria-label={strings.common.joinDetails([project.name, dateText, countText, overdueText, `${percent}%`])}
         onPress={() => onOpen(project.id)}
         onLongPress={openMenu}
         style={styles.content}

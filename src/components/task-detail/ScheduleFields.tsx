@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateDialog } from '@/components/dates/DateDialog';
 import { DATE_FIELDS, type DateField, formatDateField } from '@/components/dates/date-fields';
+import { DateDialog } from '@/components/dates/DateDialog';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import type { IconName } from '@/components/ui/Icon';

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { TaskComposer } from '@/components/tasks/TaskComposer';
+import { TouchShield } from '@/components/ui/TouchShield';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useBottomSafeInset, useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { ContentWidthContext, TaskEditorContext } from '@/hooks/use-task-detail';
@@ -78,6 +79,7 @@ export function TaskEditorHost({ children, hasTabBar = false, onTaskAdded }: Tas
               <TaskComposer target={composerTarget} onAdded={onTaskAdded} onClose={() => editor.showComposer(null)} />
             </View>
           )}
+          <TouchShield key={String(openTaskId === null)} />
         </View>
       </ContentWidthContext>
     </TaskEditorContext>

@@ -16,7 +16,7 @@ import { ScheduleFields } from './ScheduleFields';
 import { StatusSelector } from './StatusSelector';
 
 /** A longer memo scrolls inside its field, which keeps the caret above the keyboard and the attachments within reach. */
-const MEMO_MAX_HEIGHT = 260;
+const MEMO_MAX_HEIGHT = 420;
 const MEMO_LABEL_HEIGHT = 32;
 
 interface TaskFormProps {

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { DateDialog } from '@/components/dates/DateDialog';
 import { DurationChips } from '@/components/dates/DurationChips';
 import { Chip } from '@/components/ui/Chip';
-import { applyDuration, getDayAfterPreviousSibling, type TaskPosition } from '@/domain/date-presets';
-import { type TaskDates, toDayRange, toIsoDate } from '@/domain/dates';
+import { applyDuration, applyStartDay, getDayAfterPreviousSibling, type TaskPosition } from '@/domain/date-presets';
+import { type TaskDates, toDayRange } from '@/domain/dates';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { SPACING } from '@/theme/metrics';
@@ -40,10 +40,7 @@ export function ComposerDates({ target, dates, onChange }: ComposerDatesProps): 
       />
       <DurationChips onSelect={(dayCount) => onChange(applyDuration(dates, dayCount, followingDay ?? today))} />
       {followingDay !== null && (
-        <Chip
-          label={strings.dates.afterPreviousTask}
-          onPress={() => onChange({ startDate: toIsoDate(followingDay), endDate: null })}
-        />
+        <Chip label={strings.dates.afterPreviousTask} onPress={() => onChange(applyStartDay(dates, followingDay))} />
       )}
     </ScrollView>
   );

@@ -20,6 +20,10 @@ import { useRowReordering } from './use-row-reordering';
 /** The pan starts just after the row's long press, so that it never competes with scrolling or the back swipe. */
 const PAN_DELAY_MS = DURATION.longPress + 20;
 const MIN_HEADER_HEIGHT = 120;
+/** A revealed row is shown this far from the top, where neither the composer nor the keyboard covers it. */
+const REVEAL_OFFSET = 2 * SUBTASK_ROW_HEIGHT;
+/** By default a lifted row is translucent, which mixes its text with the row below. */
+const LIFTED_ROW_STYLE = { opacity: 1 };
 
 function isLastInGroup(rows: readonly TaskNode[], index: number): boolean {
   return !rows[index + 1]?.task.parentId;
@@ -28,7 +32,7 @@ function isLastInGroup(rows: readonly TaskNode[], index: number): boolean {
 export function TaskList(): ReactElement {
   const { visibleTree, isFiltered, revealRequest } = useProjectView();
   const expandedTaskIds = useAppState((state) => state.settings.expandedTaskIds);
-  const { isCompact, height, rowScale } = useWindowLayout();
+  const { isCompact, isShort, height, rowScale } = useWindowLayout();
   const paddingBottom = useContentBottomInset();
   const [paddingLeft, paddingRight] = isCompact ? [SPACING.md, SPACING.md] : [SPACING.xl, SPACING.lg];
   const layout = getRowLayout(useProjectPaneWidth() - paddingLeft - paddingRight, rowScale);
@@ -51,10 +55,13 @@ export function TaskList(): ReactElement {
 
   const scrollToTask = useEffectEvent((taskId: string) => {
     const index = rows.findIndex((node) => node.task.id === taskId);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 1, viewOffset: -paddingBottom });
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewOffset: isShort ? 0 : REVEAL_OFFSET });
   });
   useEffect(() => {
-    if (revealRequest) scrollToTask(revealRequest.taskId);
+    if (!revealRequest) return;
+    // Android runs a scroll command before it mounts the rows of the same commit.
+    const frameId = requestAnimationFrame(() => scrollToTask(revealRequest.taskId));
+    return () => cancelAnimationFrame(frameId);
   }, [revealRequest]);
 
   function renderRow({ item: node, index }: ListRenderItemInfo<TaskNode>): ReactElement {
@@ -81,6 +88,7 @@ export function TaskList(): ReactElement {
       getItemLayout={getItemLayout}
       initialNumToRender={Math.ceil((height - MIN_HEADER_HEIGHT) / PARENT_ROW_HEIGHT)}
       windowSize={3}
+      cellAnimations={LIFTED_ROW_STYLE}
       panGesture={panGesture}
       onDragEnd={handleDragEnd}
       onReorder={handleDrop}

@@ -57,7 +57,7 @@ export function TaskSummary({
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={strings.common.joinDetails(labelParts)}
       onPress={() => openTask(task.id)}
       style={[styles.summary, style]}
       {...touchableProps}

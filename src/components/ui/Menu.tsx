@@ -42,21 +42,26 @@ export function Menu({ title, items, anchorRef, onClose }: MenuProps): ReactElem
   const insets = useSafeAreaInsets();
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
 
+  const [isAnchorUnmounted, setIsAnchorUnmounted] = useState(false);
+  const isDialog = layout.isCompact || isAnchorUnmounted;
+
   useLayoutEffect(() => {
+    // A rotation can rebuild the list that held the anchor.
+    setIsAnchorUnmounted(anchorRef.current === null);
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
   }, [anchorRef, layout.width]);
 
   const rows = (
-    <View role="menu" aria-label={title} style={layout.isCompact && styles.sheetRows}>
+    <View role="menu" aria-label={title} style={isDialog && styles.sheetRows}>
       {items.map((item) => (
         <MenuRow key={item.label} item={item} onClose={onClose} />
       ))}
     </View>
   );
 
-  if (layout.isCompact) {
+  if (isDialog) {
     return (
-      <Dialog title={title} onDismiss={onClose} maxWidth={layout.width}>
+      <Dialog title={title} onDismiss={onClose} maxWidth={layout.isCompact ? layout.width : undefined}>
         {rows}
       </Dialog>
     );

@@ -2,9 +2,11 @@ import { type ComponentType, type ReactElement, type ReactNode, useRef, useState
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { useAppStore } from '@/hooks/use-app-store';
 import { type OpenOverlay, OpenOverlayContext, type OverlayProps } from '@/hooks/use-overlay';
 
 import { FADE_IN, FADE_OUT } from './animations';
+import { TouchShield } from './TouchShield';
 
 interface Layer {
   id: number;
@@ -18,12 +20,15 @@ interface Layer {
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [layers, setLayers] = useState<readonly Layer[]>([]);
+  const { store, actions } = useAppStore();
   const lastLayerId = useRef(0);
 
   const openOverlay: OpenOverlay = (component, props) => {
     lastLayerId.current += 1;
     const layer = { id: lastLayerId.current, Component: component as Layer['Component'], props };
     Keyboard.dismiss();
+    // Toasts are drawn above overlays, where an Undo button would cover other controls.
+    if (store.getState().toast?.actions) actions.dismissToast();
     // A double tap asks for the same overlay twice.
     setLayers((openLayers) => (openLayers.at(-1)?.Component === layer.Component ? openLayers : [...openLayers, layer]));
   };
@@ -48,6 +53,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           <Component {...props} onClose={() => closeLayer(id)} />
         </Animated.View>
       ))}
+      <TouchShield key={`shield-${layers.at(-1)?.id}`} />
     </OpenOverlayContext>
   );
 }

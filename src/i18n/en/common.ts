@@ -14,6 +14,8 @@ export const common = {
   today: 'Today',
   overdue: 'Overdue',
   noDates: 'No dates',
+  /** Joins the parts of an accessibility label, and omits the empty ones. */
+  joinDetails: (details: readonly (string | false | null | undefined)[]) => details.filter(Boolean).join(', '),
   menuFor: (name: string) => `Menu for ${name}`,
   characterCount: (count: number, maxCount: number) => `${formatNumber(count)} / ${formatNumber(maxCount)}`,
   tooLong: (maxCount: number) => `Use ${formatNumber(maxCount)} characters or fewer.`,

@@ -8,8 +8,6 @@ export const gantt = {
   unscheduled: (count: number) => `Unscheduled · ${formatNumber(count)}`,
   scheduleHint: 'Touch and hold a day to set a date',
   subtaskOf: (parentTitle: string) => `Subtask of ${parentTitle}`,
-  /** Joins the parts of an accessibility label. */
-  joinDetails: (details: readonly string[]) => details.join(', '),
   holiday: (date: string, name: string) => `${date}: ${name}`,
   scrollToBar: (title: string, date: string) => `${date}, scroll to ${title}`,
   draggedDates: (dates: string, dayCount: number) =>

@@ -9,7 +9,7 @@ function describeFile(fileName: string | null): string {
 export const attachments: typeof en.attachments = {
   heading: '添付ファイル',
   count: (count) => `${count} / ${MAX_ATTACHMENTS_PER_TASK}件`,
-  emptyHint: `写真やPDFを添付できます（1件${MAX_ATTACHMENT_MEGABYTES}MBまで）。`,
+  emptyHint: `画像やPDFを添付できます（1ファイル${MAX_ATTACHMENT_MEGABYTES}MBまで）。`,
   addImage: '画像を追加',
   addPdf: 'PDFを追加',
   tileLabel: {
@@ -26,7 +26,7 @@ export const attachments: typeof en.attachments = {
     unsupportedType: '非対応の形式です',
     empty: 'ファイルが空です',
     unreadable: '読み込めませんでした',
-    diskFull: 'ストレージの空き容量が足りません',
+    diskFull: '空き容量が足りません',
   },
   refusalMessages: {
     tooLarge: (fileName) => `${describeFile(fileName)}は${MAX_ATTACHMENT_MEGABYTES}MBを超えています。`,
@@ -54,7 +54,7 @@ export const attachments: typeof en.attachments = {
   remove: '削除',
   removeAttachment: '添付ファイルを削除',
   removeTitle: '添付ファイルを削除しますか？',
-  removeMessage: (fileName) => `「${fileName}」をこのタスクから削除します。この操作は取り消せません。`,
+  removeMessage: (fileName) => `「${fileName}」をこのタスクから削除します。この操作は元に戻せません。`,
 
   loading: '読み込み中…',
   previousImage: '前の画像',

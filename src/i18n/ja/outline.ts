@@ -15,13 +15,13 @@ function formatSubjects(unit: '行' | '列', subjects: OutlineWarning['subjects'
 }
 
 export const outline: typeof englishOutline = {
-  title: 'アウトラインを貼り付け',
+  title: '貼り付けて一括追加',
   input: 'アウトライン',
   example: '設計\n　採寸する\n　レイアウトを描く\n施工\n　収納を取り付ける',
   preview: 'プレビュー',
   summary: (parentCount, subtaskCount) =>
     `親タスク${formatNumber(parentCount)}件、サブタスク${formatNumber(subtaskCount)}件`,
-  noteHelpTitle: 'メモから',
+  noteHelpTitle: 'メモアプリから',
   noteHelp: '1行が1つのタスクになります。字下げした行や「1.1」の行はサブタスクに、[x]を付けた行は完了になります。',
   sheetHelpTitle: '表計算ソフトから',
   sheetHelp:

@@ -2,7 +2,7 @@ import type * as en from '@/i18n/en/shift';
 import { formatNumber } from '@/i18n/numbers';
 
 function formatOffset(dayCount: number): string {
-  return `${formatNumber(Math.abs(dayCount))}日${dayCount < 0 ? '前' : '後ろ'}へ`;
+  return `${formatNumber(Math.abs(dayCount))}日${dayCount < 0 ? '前倒し' : '後ろ倒し'}`;
 }
 
 export const shift: typeof en.shift = {
@@ -21,13 +21,13 @@ export const shift: typeof en.shift = {
   includeCompleted: '完了したタスクも含める',
   taskCount: (count) => `${formatNumber(count)}件のタスクをずらします`,
   skippedCount: (count) => `完了した${formatNumber(count)}件はそのままです。`,
-  projectEnd: (date) => `新しい全体の終了日：${date}`,
-  sameProjectEnd: (date) => `全体の終了日は${date}のままです。`,
+  projectEnd: (date) => `変更後の終了日：${date}`,
+  sameProjectEnd: (date) => `プロジェクトの終了日は${date}のままです。`,
   noDatedTasks: '日付のあるタスクがありません。先にタスクの日付を設定してください。',
-  onlyCompletedTasks: '対象はすべて完了しています。ずらすには、完了したタスクも含めてください。',
+  onlyCompletedTasks: '対象はすべて完了しています。ずらすには、「完了したタスクも含める」をオンにしてください。',
   apply: '適用',
-  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}ずらしました`,
+  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}しました`,
   taskMoved: formatOffset,
-  datesChanged: '日付を変更',
+  datesChanged: '変更しました',
   shiftLaterTasks: '後続もずらす',
 };

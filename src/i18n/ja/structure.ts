@@ -14,7 +14,7 @@ export const structure: typeof en.structure = {
   taskDuplicatedWithoutAttachments: '添付ファイルを除いて複製しました',
   duplicateProject: 'プロジェクトを複製',
   newStartDate: '新しい開始日',
-  sameDates: '変更しない',
+  sameDates: '元の日程のまま',
   copyRange: (range) => `複製後の期間：${range}`,
   duplicateProjectNote: 'タスクとメモをコピーし、ステータスはすべて未着手に戻します。添付ファイルはコピーされません。',
   confirmDuplicate: '複製',
