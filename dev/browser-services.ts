@@ -1,6 +1,7 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
 import type { PhotoAccess } from '@/services/pickers';
 import type { Services } from '@/services/services';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { version } from '../package.json';
 import { browserFileStore } from './browser-file-store';

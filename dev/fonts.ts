@@ -1,4 +1,3 @@
-import { FONT_FAMILIES, ICON_FONT_FAMILY } from '@/theme/typography';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Manrope_300Light } from '@expo-google-fonts/manrope/300Light';
 import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
@@ -7,6 +6,8 @@ import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regular';
 import { NotoSansJP_600SemiBold } from '@expo-google-fonts/noto-sans-jp/600SemiBold';
 import { loadAsync } from 'expo-font';
+
+import { FONT_FAMILIES, ICON_FONT_FAMILY } from '@/theme/typography';
 
 /** A device build embeds these fonts. A browser has to load them before the first render. */
 export function loadFonts(): Promise<void> {

@@ -1,5 +1,6 @@
-import { App } from '@/App';
 import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
 
 import { createBrowserServices, withFullDisk } from './browser-services';
 import { emulateDeviceBehavior } from './device-behavior';

@@ -12,6 +12,24 @@ const VARIANTS = [
 /** Longer than an overlay's fade, during which axe would measure the wrong contrast. */
 const SETTLE_DELAY_MS = 250;
 
+/** `npm test` checks these, one for each screen and form. `npm run test:accessibility` checks every scene. */
+const MAIN_SCENES = [
+  'home-projects',
+  'home-agenda',
+  'home-timeline',
+  'project-editor-errors',
+  'list-composer',
+  'list-menu',
+  'detail-parent',
+  'date-dialog',
+  'gantt-moved-bar',
+  'outline-errors',
+  'shift',
+  'viewer-image',
+  'viewer-pdf',
+  'settings',
+];
+
 /** The scenes of one worker share a browser context, whose cache then holds the fonts and the compiled bundle. */
 const test = base.extend({
   sharedContext: [({ browser }, provide) => browser.newContext().then(provide), { scope: 'worker' }],
@@ -25,21 +43,25 @@ const test = base.extend({
 });
 
 for (const [name, reachScene] of Object.entries(SCENES)) {
-  test(`axe finds no violation in ${name}`, async ({ page }) => {
-    await reachScene(createDriver(page, 'en'));
-    await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
+  test(
+    `axe finds no violation in ${name}`,
+    { tag: MAIN_SCENES.includes(name) ? [] : '@extended' },
+    async ({ page }) => {
+      await reachScene(createDriver(page, 'en'));
+      await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
 
-    for (const { viewport, colorScheme } of VARIANTS) {
-      await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      const { violations } = await new AxeBuilder({ page })
-        .options({ resultTypes: ['violations'] })
-        .setLegacyMode()
-        .analyze();
-      expect
-        .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`)))
-        .toEqual([]);
-    }
-  });
+      for (const { viewport, colorScheme } of VARIANTS) {
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        const { violations } = await new AxeBuilder({ page })
+          .options({ resultTypes: ['violations'] })
+          .setLegacyMode()
+          .analyze();
+        expect
+          .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`)))
+          .toEqual([]);
+      }
+    },
+  );
 }

@@ -14,6 +14,8 @@ const plan = createPlan([
 async function openList(page, settings) {
   await openPreview(page, { entries: createEntries([plan], { settings }) });
   await page.getByTestId(/^project-card-/).click();
+  // A trial click waits until the new screen accepts touches.
+  await getButton(page, 'Add task').click({ trial: true });
 }
 
 function getRow(page, title) {

@@ -91,7 +91,7 @@ test('after a full disk, the same text can be added', async () => {
 
 test('the empty list offers the dialog, in Japanese', async () => {
   const services = await launchProject(createPlan(), { settings: { language: 'ja' } });
-  await press('アウトラインを貼り付け');
+  await press('貼り付けて一括追加');
   await enterText('アウトライン', '設計\n　採寸');
   await press('2件を追加');
   expect(readStoredTask(services, '採寸').parentId).toBe(readStoredTask(services, '設計').id);

@@ -13,5 +13,5 @@ function findChromium() {
 export const BROWSER_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   // The browser can resolve no host name, so it reaches only the preview server.
-  args: ['--disable-gpu', '--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
 };

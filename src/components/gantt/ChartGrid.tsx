@@ -33,7 +33,7 @@ export function ChartGrid({ timeline, startDay, endDay, top, height, rowScale }:
   const daysOff = gridUnit === 'week' ? listDaysOff({ startDay, endDay }, showsHolidays) : [];
 
   return (
-    <View style={[styles.grid, { top, height }]}>
+    <View testID="gantt-grid" style={[styles.grid, { top, height }]}>
       {daysOff.map((run) => (
         <View key={run.startDay} style={[run.isHoliday ? styles.holiday : styles.weekend, getSpan(timeline, run)]} />
       ))}
