@@ -1,9 +1,9 @@
 import { type CSSProperties, type ReactElement, type UIEvent, useEffect, useEffectEvent, useRef } from 'react';
+// A static import, because the development server cannot serve a lazy bundle from outside dev/.
 import { getDocument, type PDFDocumentProxy } from 'unpdf/pdfjs';
 
 import type { PdfViewerProps } from '@/services/pdf-viewer';
 import { SPACING } from '@/theme/metrics';
-// A static import, because the development server cannot serve a lazy bundle from outside dev/.
 
 const MAX_PAGE_WIDTH = 900;
 

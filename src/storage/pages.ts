@@ -91,10 +91,13 @@ export function planPageWrites(table: PageTable, changes: CollectionChanges<{ id
   return writes;
 }
 
-/** Records in `table` that the page at `pageIndex` now holds `entries`. */
-export function setPage(table: PageTable, pageIndex: number, entries: readonly PageEntry[]): void {
-  const { pages, pageIndexesById } = table;
-  for (const { id } of pages.get(pageIndex) ?? []) {
+function reindexPage({ pages, pageIndexesById }: PageTable, pageIndex: number, entries: readonly PageEntry[]): void {
+  const oldEntries = pages.get(pageIndex) ?? [];
+  const hasSameIds =
+    oldEntries.length === entries.length && entries.every(({ id }, index) => id === oldEntries[index]?.id);
+  if (hasSameIds) return;
+
+  for (const { id } of oldEntries) {
     if (id === null) continue;
     const otherIndexes = pageIndexesById.get(id)?.filter((index) => index !== pageIndex) ?? [];
     if (otherIndexes.length > 0) pageIndexesById.set(id, otherIndexes);
@@ -103,6 +106,11 @@ export function setPage(table: PageTable, pageIndex: number, entries: readonly P
   for (const { id } of entries) {
     if (id !== null) pageIndexesById.set(id, [...(pageIndexesById.get(id) ?? []), pageIndex]);
   }
-  pages.set(pageIndex, entries);
+}
+
+/** Records in `table` that the page at `pageIndex` now holds `entries`. */
+export function setPage(table: PageTable, pageIndex: number, entries: readonly PageEntry[]): void {
+  reindexPage(table, pageIndex, entries);
+  table.pages.set(pageIndex, entries);
   table.nextPageIndex = Math.max(table.nextPageIndex, pageIndex + 1);
 }
