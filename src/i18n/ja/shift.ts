@@ -26,7 +26,7 @@ export const shift: typeof en.shift = {
   noDatedTasks: '日付のあるタスクがありません。先にタスクの日付を設定してください。',
   onlyCompletedTasks: '対象はすべて完了しています。ずらすには、「完了したタスクも含める」をオンにしてください。',
   apply: '適用',
-  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}しました`,
+  tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}にしました`,
   taskMoved: formatOffset,
   datesChanged: '変更しました',
   shiftLaterTasks: '後続もずらす',
