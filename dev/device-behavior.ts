@@ -60,8 +60,17 @@ function keepTouchDuringDrag(): void {
   addEventListener('touchmove', handleTouchMove, { passive: false });
 }
 
+/** On a device, a drag cancels the press under it. A browser would send a click if the pointer has not moved. */
+function cancelClickAfterDrag(): void {
+  let wasDragging = false;
+  addEventListener('pointerup', () => (wasDragging = isDragging()), true);
+  addEventListener('keydown', () => (wasDragging = false), true);
+  addEventListener('click', (event) => wasDragging && event.stopPropagation(), true);
+}
+
 export function emulateDeviceBehavior(): void {
   reportMovedViews();
   addDeviceStyles();
   keepTouchDuringDrag();
+  cancelClickAfterDrag();
 }

@@ -29,7 +29,8 @@ export function getStyle(element) {
 
 function emitScroll(isHorizontal) {
   const scrollView = screen.queryByTestId(isHorizontal ? 'gantt-timeline' : 'gantt-rows');
-  if (scrollView) fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { ...scrollOffset } } });
+  const nativeEvent = { contentOffset: { ...scrollOffset }, layoutMeasurement: Dimensions.get('window') };
+  if (scrollView) fireEvent.scroll(scrollView, { nativeEvent });
 }
 
 /** Makes the mocked `scrollTo` of the chart's scroll views move them and emit a scroll event, as the native ones do. */

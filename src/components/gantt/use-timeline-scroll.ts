@@ -59,6 +59,8 @@ export function useTimelineScroll(options: TimelineScrollOptions): TimelineScrol
 
   const onScroll = useAnimatedScrollHandler<{ startDay?: EpochDay; endDay?: EpochDay }>((event, reportedDays) => {
     'worklet';
+    // A late event from a scroll view that a change of scale has removed has no size, and an offset of 0.
+    if (event.layoutMeasurement.width === 0) return;
     const left = event.contentOffset.x;
     scrollX.set(left);
     const { startDay, endDay } = getDaysInSpan(timeline, { left, width: viewportWidth });
