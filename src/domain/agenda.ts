@@ -1,6 +1,6 @@
 import { compareStrings, memoizeByIdentityAndKey, sumBy } from './collections';
 import { DAYS_PER_WEEK, type EpochDay } from './dates';
-import { isUnfinished, listLeaves, type TaskNode, type TaskTree } from './task-tree';
+import { countDaysPastEnd, isUnfinished, listLeaves, type TaskNode, type TaskTree } from './task-tree';
 
 export const AGENDA_SECTIONS = ['overdue', 'today', 'upcoming'] as const;
 
@@ -18,7 +18,7 @@ export interface AgendaItem {
 function createAgendaItem(node: TaskNode, today: EpochDay): AgendaItem | null {
   if (!node.range) return null;
   const { startDay, endDay } = node.range;
-  if (node.task.endDate !== null && endDay < today) return { node, section: 'overdue', sortDay: endDay };
+  if (countDaysPastEnd(node, today) > 0) return { node, section: 'overdue', sortDay: endDay };
   if (startDay <= today) return { node, section: 'today', sortDay: endDay };
   return startDay <= today + DAYS_PER_WEEK ? { node, section: 'upcoming', sortDay: startDay } : null;
 }
@@ -27,7 +27,7 @@ const listParentItems = memoizeByIdentityAndKey((parent: TaskNode, today: EpochD
   listLeaves([parent]).flatMap((leaf) => createAgendaItem(leaf, today) ?? []),
 );
 
-const countParentTasks = memoizeByIdentityAndKey((parent: TaskNode, today: EpochDay) => {
+const countParentLeaves = memoizeByIdentityAndKey((parent: TaskNode, today: EpochDay) => {
   const counts: AgendaCounts = { overdue: 0, today: 0, upcoming: 0 };
   for (const { node, section } of listParentItems(parent, today)) if (isUnfinished(node)) counts[section] += 1;
   return counts;
@@ -41,17 +41,17 @@ function sumCounts(allCounts: readonly AgendaCounts[]): AgendaCounts {
   };
 }
 
-const countProjectTasks = memoizeByIdentityAndKey((tree: TaskTree, today: EpochDay) =>
-  sumCounts(tree.map((parent) => countParentTasks(parent, today))),
+const countProjectLeaves = memoizeByIdentityAndKey((tree: TaskTree, today: EpochDay) =>
+  sumCounts(tree.map((parent) => countParentLeaves(parent, today))),
 );
 
 /** Counts the unfinished leaf tasks of `trees` by section. A change recounts only the subtasks of one parent. */
 export function countAgendaTasks(trees: Iterable<TaskTree>, today: EpochDay): AgendaCounts {
-  return sumCounts([...trees].map((tree) => countProjectTasks(tree, today)));
+  return sumCounts([...trees].map((tree) => countProjectLeaves(tree, today)));
 }
 
 export function countOverdueTasks(tree: TaskTree, today: EpochDay): number {
-  return countProjectTasks(tree, today).overdue;
+  return countProjectLeaves(tree, today).overdue;
 }
 
 /** Lists the leaf tasks whose dates fall in a section, Completed ones included. */

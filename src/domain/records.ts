@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from './collections';
+import { memoizeByIdentity, sumBy } from './collections';
 import { RuleError } from './rule-error';
 import type { Attachment, Project, Task } from './schemas';
 import { EMPTY_TREE, getLeafNode, type TaskNode, type TaskTree } from './task-tree';
@@ -62,5 +62,5 @@ export function getTaskAttachments(records: Records, taskId: string): readonly A
 }
 
 export function sumAttachmentBytes(attachments: Iterable<Attachment>): number {
-  return [...attachments].reduce((byteCount, attachment) => byteCount + attachment.sizeBytes, 0);
+  return sumBy([...attachments], (attachment) => attachment.sizeBytes);
 }

@@ -22,6 +22,6 @@ export function dropSupersededEdits(edits: TaskEdits, oldTask: TaskFields, node:
   const { task } = node;
   const keepsDates = !node.hasDerivedRange && oldTask.startDate === task.startDate && oldTask.endDate === task.endDate;
   const keepsStatus = isLeaf(node) && oldTask.status === task.status;
-  const isKept = { title: true, memo: true, status: keepsStatus, startDate: keepsDates, endDate: keepsDates };
-  return filterEdits(edits, (field) => isKept[field]);
+  const isKeptByField = { title: true, memo: true, status: keepsStatus, startDate: keepsDates, endDate: keepsDates };
+  return filterEdits(edits, (field) => isKeptByField[field]);
 }

@@ -104,8 +104,12 @@ export function listLeaves(tree: TaskTree): TaskNode[] {
   return flattenTree(tree).filter(isLeaf);
 }
 
+/** Ignores the status. Returns 0 if the leaf task has no end date, or one that is not before `today`. */
+export function countDaysPastEnd({ task, range }: TaskNode, today: EpochDay): number {
+  return task.endDate === null || range === null ? 0 : Math.max(0, today - range.endDay);
+}
+
 /** Returns 0 unless `node` is an unfinished leaf task whose end date is before `today`. */
 export function countOverdueDays(node: TaskNode, today: EpochDay): number {
-  if (!isLeaf(node) || node.status === 'completed' || node.task.endDate === null || node.range === null) return 0;
-  return Math.max(0, today - node.range.endDay);
+  return isLeaf(node) && isUnfinished(node) ? countDaysPastEnd(node, today) : 0;
 }
