@@ -82,14 +82,14 @@ function parseCollection<Item extends StoredRecord>(
 
   for (const { key, pageIndex } of listPages(values, collectionName)) {
     const page = parseJson(values[key]);
-    if (Array.isArray(page))
-      setPage(
-        table,
-        pageIndex,
-        page.map((value, entryIndex) => parseEntry(key, value, entryIndex)),
-      );
-    else skipReasons.push(`${key} is not a JSON array`);
-    table.nextPageIndex = pageIndex + 1;
+    if (Array.isArray(page)) {
+      const entries = page.map((value, entryIndex) => parseEntry(key, value, entryIndex));
+      setPage(table, pageIndex, entries);
+    } else {
+      skipReasons.push(`${key} is not a JSON array`);
+      // No new page may take this index.
+      table.nextPageIndex = pageIndex + 1;
+    }
   }
   return { items, table };
 }

@@ -42,11 +42,21 @@ function fillPage(entries: readonly PageEntry[], queue: PageEntry[]): readonly P
   let byteCount = countPageBytes(entries);
   let addedCount = 0;
   for (const entry of queue) {
+    // A comma replaces the two brackets.
     byteCount += countPageBytes([entry]) - 1;
     if (byteCount > FILLED_PAGE_BYTES && entries.length + addedCount > 0) break;
     addedCount += 1;
   }
   return addedCount === 0 ? entries : [...entries, ...queue.splice(0, addedCount)];
+}
+
+function splitOversizedPage(
+  entries: readonly PageEntry[],
+): Record<'pageEntries' | 'overflowEntries', readonly PageEntry[]> {
+  if (countPageBytes(entries) <= MAX_PAGE_BYTES) return { pageEntries: entries, overflowEntries: [] };
+  const queue = [...entries];
+  const pageEntries = fillPage([], queue);
+  return { pageEntries, overflowEntries: queue };
 }
 
 /** Lists the pages that may take new records: the emptied ones and the last one. */
@@ -59,7 +69,7 @@ function listOpenPageIndexes(table: PageTable): number[] {
 /** Returns the new content of each page that `changes` affects. It does not modify `table`. */
 export function planPageWrites(table: PageTable, changes: CollectionChanges<{ id: string }> = {}): PageWrites {
   const changedIds = listChangedIds(changes);
-  const isChanged = new Set<string | null>(changedIds);
+  const changedIdSet = new Set<string | null>(changedIds);
   const unwrittenEntries = new Map<string | null, PageEntry>(
     changes.put?.map((value) => [value.id, { id: value.id, value }]),
   );
@@ -68,15 +78,15 @@ export function planPageWrites(table: PageTable, changes: CollectionChanges<{ id
 
   for (const pageIndex of new Set(changedIds.flatMap((id) => table.pageIndexesById.get(id) ?? []))) {
     const entries = (table.pages.get(pageIndex) ?? []).flatMap((entry) => {
-      if (!isChanged.has(entry.id)) return entry;
+      if (!changedIdSet.has(entry.id)) return entry;
       // The first stored copy takes the new value; any duplicate is dropped.
       const replacement = unwrittenEntries.get(entry.id);
       unwrittenEntries.delete(entry.id);
       return replacement ?? [];
     });
-    const mustSplit = countPageBytes(entries) > MAX_PAGE_BYTES;
-    writes.set(pageIndex, mustSplit ? fillPage([], entries) : entries);
-    if (mustSplit) for (const entry of entries) queue.push(entry);
+    const { pageEntries, overflowEntries } = splitOversizedPage(entries);
+    writes.set(pageIndex, pageEntries);
+    for (const entry of overflowEntries) queue.push(entry);
   }
 
   for (const entry of unwrittenEntries.values()) queue.push(entry);
@@ -86,8 +96,9 @@ export function planPageWrites(table: PageTable, changes: CollectionChanges<{ id
     const filledEntries = fillPage(entries, queue);
     if (filledEntries !== entries) writes.set(pageIndex, filledEntries);
   }
-  for (let pageIndex = table.nextPageIndex; queue.length > 0; pageIndex += 1)
+  for (let pageIndex = table.nextPageIndex; queue.length > 0; pageIndex += 1) {
     writes.set(pageIndex, fillPage([], queue));
+  }
   return writes;
 }
 
