@@ -68,6 +68,21 @@ test('a PNG, a JPEG and a PDF are attached, viewed after a reload and removed', 
   await expectStorageFigure(page, '0 KB');
 });
 
+test('a full row of tiles spans the section at any width', async ({ page }) => {
+  await launchTask(page);
+  await pickFiles(page, 'Add image', ...Array(10).fill(PNG_FILE));
+  const count = page.getByText('10 of 20');
+  const tiles = getButton(page, 'Image, north-wall.png');
+  const getRightEdge = (elements) => Math.max(...elements.map((element) => element.getBoundingClientRect().right));
+
+  for (const width of [320, 390, 599]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect
+      .poll(async () => (await tiles.evaluateAll(getRightEdge)) - (await count.evaluateAll(getRightEdge)))
+      .toBeCloseTo(0, 0);
+  }
+});
+
 test.describe('in the image viewer', () => {
   let image;
   let center;

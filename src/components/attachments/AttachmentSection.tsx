@@ -8,11 +8,10 @@ import { getTaskAttachments } from '@/domain/records';
 import { useAppState, useDictionary, useServices } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
 
-import { AttachmentTile } from './AttachmentTile';
+import { AttachmentGrid } from './AttachmentGrid';
 import { ImportProgressRow } from './ImportProgressRow';
 import { useAttachmentImport } from './use-attachment-import';
 
-/** It holds the progress of the task's import, so a parent that switches tasks must change its key. */
 export function AttachmentSection({ taskId }: { taskId: string }): ReactElement {
   const strings = useDictionary().attachments;
   const { openSystemSettings } = useServices();
@@ -34,11 +33,7 @@ export function AttachmentSection({ taskId }: { taskId: string }): ReactElement 
           {strings.emptyHint}
         </AppText>
       ) : (
-        <View style={styles.grid}>
-          {attachments.map((attachment) => (
-            <AttachmentTile key={attachment.id} attachment={attachment} />
-          ))}
-        </View>
+        <AttachmentGrid attachments={attachments} />
       )}
       {isAccessLimited && (
         <Notice message={strings.accessLimited}>
@@ -61,6 +56,5 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   heading: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, columnGap: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -14,8 +14,8 @@ import { DURATION, RADIUS, SPACING } from '@/theme/metrics';
 import { useAttachmentUri } from './use-attachment-uri';
 import { useConfirmRemoval } from './use-confirm-removal';
 
-const TILE_WIDTH = 88;
-const THUMBNAIL_HEIGHT = 76;
+export const PREFERRED_TILE_WIDTH = 88;
+const PREFERRED_THUMBNAIL_HEIGHT = 76;
 const THUMBNAIL_ICON_SIZE = 30;
 
 function Thumbnail({ attachment }: { attachment: Attachment }): ReactElement {
@@ -87,9 +87,9 @@ export function AttachmentTile({ attachment }: { attachment: Attachment }): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { width: TILE_WIDTH, gap: SPACING.xs },
+  tile: { gap: SPACING.xs },
   thumbnail: {
-    height: THUMBNAIL_HEIGHT,
+    aspectRatio: PREFERRED_TILE_WIDTH / PREFERRED_THUMBNAIL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
