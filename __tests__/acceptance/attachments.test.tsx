@@ -37,8 +37,14 @@ describe('check 9: photo permission refused', () => {
     const services = await launchWithDeniedAccess();
 
     expect(screen.getByText(/allow Nidan to access your photos in Settings/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
     expect(services.imagePicker.pickImages).not.toHaveBeenCalled();
+  });
+
+  test('"Open Settings" opens the system settings', async () => {
+    const services = await launchWithDeniedAccess();
     await press('Open Settings');
+
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
@@ -101,7 +107,7 @@ describe('check 12: cascade delete', () => {
     const megabytesByTaskId = { [kitchen.ids.Design]: 1, [kitchen.ids.Sketch]: 2, [garden.ids.Planting]: 4 };
     for (const [taskId, megabytes] of Object.entries(megabytesByTaskId)) {
       services.documentPicker.selection = [resizeFile(PDF_FILE, megabytes * MEGABYTE)];
-      await actions.importAttachments({ taskId, kind: 'pdf', onProgress: () => {} });
+      await actions.importAttachments({ taskId, kind: 'pdf' });
     }
     return services;
   }

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 
-import { correctExtension, detectFormat, HEADER_LENGTH, normalizeFileName } from '@/domain/attachment-files';
+import { correctExtension, normalizeFileName } from '@/domain/attachment-files';
+import { detectFormat, HEADER_LENGTH } from '@/domain/file-signatures';
 
 import { createFileTypeBox, GIF_FILE, JPEG_FILE, PDF_FILE, PNG_FILE } from '../fakes/picked-files';
 

@@ -51,7 +51,7 @@ export function createFakeFileStore() {
       return fs.readFileSync(fileURLToPath(sourceUri)).subarray(offset, offset + length);
     },
     async deleteTemporaryFiles() {
-      store.clearCache();
+      if (hasPath('Caches')) store.clearCache();
     },
 
     // The rest is for tests.

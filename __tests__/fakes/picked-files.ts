@@ -18,6 +18,7 @@ export const JPEG_FILE = readFixture('sink.jpg', { width: 600, height: 800 });
 export const PDF_FILE = readFixture('permit.pdf');
 export const LOCKED_PDF_FILE = readFixture('locked.pdf');
 export const DAMAGED_PDF_FILE = { name: 'truncated.pdf', bytes: PDF_FILE.bytes.subarray(0, 40) };
+export const DAMAGED_PNG_FILE = { name: 'truncated.png', bytes: PNG_FILE.bytes.subarray(0, 12) };
 export const HEIC_FILE = { name: 'IMG_0042.HEIC', bytes: createFileTypeBox('heic', 'mif1', 'heic') };
 export const GIF_FILE = { name: 'animation.gif', bytes: Buffer.from('GIF89a') };
 

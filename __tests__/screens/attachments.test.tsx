@@ -58,6 +58,15 @@ describe('the section', () => {
     expect(screen.getByRole('button', { name: 'Add PDF' })).toBeOnTheScreen();
   });
 
+  test('still shows the progress after the task is closed and reopened', async () => {
+    suspendConversion();
+    await attachImages(services, PNG_FILE, HEIC_FILE);
+    await press('Save');
+    await press(/^Demolition, /);
+
+    expect(screen.getByText('Adding 2 of 2…')).toBeOnTheScreen();
+  });
+
   test('names a refused file, even if the task was closed during the import', async () => {
     const finishConversion = suspendConversion();
     await attachImages(services, HEIC_FILE, GIF_FILE);

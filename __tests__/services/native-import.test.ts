@@ -13,7 +13,7 @@ import { codec } from '../fakes/libraries/expo-image-manipulator';
 import { launchImageLibraryAsync, photoLibrary } from '../fakes/libraries/expo-image-picker';
 import { HEIC_FILE, JPEG_FILE, PDF_FILE, PNG_FILE } from '../fakes/picked-files';
 import { loadAttachmentStore } from '../support/attachment-store';
-import { loadStore } from '../support/store';
+import { loadStore, readStoredRecords } from '../support/store';
 
 jest.mock('expo-document-picker', () => jest.requireActual('../fakes/libraries/expo-document-picker'));
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/libraries/expo-file-system'));
@@ -22,6 +22,7 @@ jest.mock('expo-image-picker', () => jest.requireActual('../fakes/libraries/expo
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 
 const IS_IOS = Platform.OS === 'ios';
+const OTHER_TASK_ID = '00000000-0000-4000-8000-000000000001';
 
 let app;
 
@@ -131,7 +132,7 @@ describe('the image picker', () => {
   });
 
   test('returns no files if the user cancels', async () => {
-    expect(await nativeImagePicker.pickImages(20)).toEqual([]);
+    expect(await nativeImagePicker.pickImages(app.taskId, 20)).toEqual([]);
   });
 
   test('asks for the files in picked order', async () => {
@@ -144,7 +145,7 @@ describe('the image picker', () => {
   test('limits the selection on iOS, and on Android returns the excess so that it is refused', async () => {
     photoLibrary.selection = [PNG_FILE, PNG_FILE, PNG_FILE];
 
-    expect(await nativeImagePicker.pickImages(2)).toHaveLength(IS_IOS ? 2 : 3);
+    expect(await nativeImagePicker.pickImages(app.taskId, 2)).toHaveLength(IS_IOS ? 2 : 3);
   });
 
   test('attaches an image that has no name, size or dimensions', async () => {
@@ -155,26 +156,68 @@ describe('the image picker', () => {
     expect(attachment).not.toHaveProperty('width');
   });
 
-  test('attaches a file that is handed over as content://, and leaves the original', async () => {
-    await importImages({ bytes: JPEG_FILE.bytes, hasNoType: true });
+  test("attaches a document provider's file that has no type, and leaves the original", async () => {
+    await importImages({ bytes: JPEG_FILE.bytes, untypedProvider: 'document' });
 
     expect(listFileNames()).toEqual(['image-1.jpg']);
     expect(disk.listFiles('OtherApp')).toHaveLength(1);
   });
 
-  test('recovers on Android the selection of a destroyed activity', async () => {
-    photoLibrary.pendingSelection = [PNG_FILE];
-    await importImages();
+  test("refuses another provider's file that has no type, because it cannot be opened", async () => {
+    const refusal = await runSilently(() => importImages({ bytes: JPEG_FILE.bytes, untypedProvider: 'media' }));
 
-    expect(listFileNames()).toEqual(IS_IOS ? [] : ['north-wall.png']);
+    expect(refusal).toMatchObject({ reason: 'unreadable', fileName: 'image-1' });
+  });
+});
+
+describe('the selection of an interrupted pick', () => {
+  /** Opens the picker and never returns, as when Android destroys the app. */
+  function startInterruptedPick(taskId) {
+    return new Promise((resolve) => {
+      launchImageLibraryAsync.mockImplementationOnce(() => new Promise(() => resolve()));
+      void nativeImagePicker.pickImages(taskId, 20);
+    });
+  }
+
+  function pickAndCancel(taskId) {
+    photoLibrary.selection = [];
+    return nativeImagePicker.pickImages(taskId, 20);
+  }
+
+  beforeEach(async () => {
+    await startInterruptedPick(app.taskId);
+    photoLibrary.pendingSelection = [PNG_FILE];
   });
 
-  test('discards that selection once the user has picked again', async () => {
-    photoLibrary.pendingSelection = [PNG_FILE];
-    await importImages(JPEG_FILE);
-    await importImages();
+  test('is attached on Android if the next pick is for the same task and is cancelled', async () => {
+    const { actions } = await loadStore(app.services);
+    await actions.importAttachments({ taskId: app.taskId, kind: 'image' });
 
-    expect(listFileNames()).toEqual(['sink.jpg']);
+    const fileNames = readStoredRecords(app.services, 'attachments').map((attachment) => attachment.fileName);
+    expect(fileNames).toEqual(IS_IOS ? [] : ['north-wall.png']);
+  });
+
+  test('does not reach another task', async () => {
+    expect(await pickAndCancel(OTHER_TASK_ID)).toEqual([]);
+  });
+
+  test('does not reach another task whose own pick was also interrupted', async () => {
+    await startInterruptedPick(OTHER_TASK_ID);
+
+    expect(await pickAndCancel(OTHER_TASK_ID)).toEqual([]);
+  });
+
+  test('is discarded once the user has picked again', async () => {
+    await importImages(JPEG_FILE);
+
+    expect(await pickAndCancel(app.taskId)).toEqual([]);
+  });
+
+  test('does not prevent a new pick if its files can no longer be read', async () => {
+    photoLibrary.pendingError = new Error('Permission Denial');
+    photoLibrary.selection = [JPEG_FILE];
+
+    expect(await nativeImagePicker.pickImages(OTHER_TASK_ID, 20)).toMatchObject([{ name: 'sink.jpg' }]);
   });
 });
 

@@ -86,14 +86,17 @@ describe('an accepted selection', () => {
     expect(app.listAttachments()).toMatchObject([{ sizeBytes: MAX_ATTACHMENT_BYTES }]);
   });
 
-  test('reports progress before each file', async () => {
-    const onProgress = jest.fn();
-    app.services.imagePicker.selection = [PNG_FILE, JPEG_FILE];
-    await app.startImport('image', onProgress);
+  test('reports its progress from the opening of the picker to the end', async () => {
+    const activeImports = new Set();
+    app.store.subscribe((state) => activeImports.add(state.activeImport));
+    await app.importImages(PNG_FILE, JPEG_FILE);
 
-    expect(onProgress.mock.calls.flat()).toEqual([
-      { completedCount: 0, totalCount: 2 },
-      { completedCount: 1, totalCount: 2 },
+    const { taskId } = app;
+    expect([...activeImports]).toEqual([
+      { taskId, progress: 'picking' },
+      { taskId, progress: { completedCount: 0, totalCount: 2 } },
+      { taskId, progress: { completedCount: 1, totalCount: 2 } },
+      null,
     ]);
   });
 
@@ -203,6 +206,7 @@ test('a second import opens no picker while the first is running', async () => {
 
 describe.each([
   ['deleting the task', () => app.actions.deleteTask(app.taskId)],
+  ['deleting the project', () => app.actions.deleteProject(app.plan.project.id)],
   ['"Delete all data"', () => app.actions.deleteAllData()],
 ])('%s during an import', (_description, deleteRecords) => {
   test('leaves no file if it happens between two copies', async () => {

@@ -1,9 +1,10 @@
 import { createAppStore } from '@/store/create-app-store';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
+import { createFakeServices } from '../fakes/services';
 import { createEntries, createPlan } from '../support/plans';
 import { captureWarnings, createPdfRecord, createServicesWith } from '../support/storage';
-import { loadStore } from '../support/store';
+import { loadStore, readStoredRecords } from '../support/store';
 
 const plan = createPlan([{ title: 'Design', subtasks: [{ title: 'Sketch' }] }]);
 const attachment = createPdfRecord(plan.ids.Sketch);
@@ -15,11 +16,12 @@ const loadPlan = () => loadStore(createServicesWith(ENTRIES, [attachment.localUr
 captureWarnings();
 
 describe.each([
-  ['removeAttachment', attachment.id],
-  ['deleteTask', plan.ids.Design],
-  ['deleteProject', plan.project.id],
-  ['deleteAllData', undefined],
-])('%s', (actionName, id) => {
+  ['removeAttachment', 'the attachment', attachment.id],
+  ['deleteTask', 'the subtask', plan.ids.Sketch],
+  ['deleteTask', 'the parent task', plan.ids.Design],
+  ['deleteProject', 'the project', plan.project.id],
+  ['deleteAllData', 'everything', undefined],
+])('%s of %s', (actionName, _target, id) => {
   test('deletes the file', async () => {
     const { actions, services } = await loadPlan();
     await actions[actionName](id);
@@ -46,7 +48,25 @@ describe.each([
   });
 });
 
+test('removeAttachment keeps the other records and files of the task', async () => {
+  const otherAttachment = createPdfRecord(plan.ids.Sketch);
+  const entries = createEntries([plan], { attachments: [attachment, otherAttachment] });
+  const { actions, services } = await loadStore(
+    createServicesWith(entries, [attachment.localUri, otherAttachment.localUri]),
+  );
+  await actions.removeAttachment(attachment.id);
+  expect(readStoredRecords(services, 'attachments')).toEqual([otherAttachment]);
+  expect(await services.fileStore.listFiles()).toEqual([otherAttachment.localUri]);
+});
+
 describe('a launch', () => {
+  test('deletes the copies that an interrupted import left in the cache', async () => {
+    const services = createFakeServices();
+    services.fileStore.writeCacheFile('%PDF-1.7');
+    await loadStore(services);
+    expect(services.fileStore.listCacheFiles()).toEqual([]);
+  });
+
   test('deletes unreferenced files before the app is ready', async () => {
     const services = createServicesWith(ENTRIES, [attachment.localUri, UNREFERENCED_URI]);
     const { store, actions } = createAppStore(services);
@@ -70,7 +90,7 @@ describe('a launch', () => {
   });
 });
 
-test('deleteAllData deletes the copies that an interrupted import left in the cache', async () => {
+test("deleteAllData deletes the pickers' copies in the cache", async () => {
   const { actions, services } = await loadStore();
   services.fileStore.writeCacheFile('%PDF-1.7');
   await actions.deleteAllData();

@@ -9,7 +9,7 @@ export async function loadAttachmentStore(serviceOverrides = {}) {
   const plan = createPlan([{ title: 'Design', subtasks: [{ title: 'Sketch' }] }]);
   const app = await loadStore(createFakeServices({ entries: createEntries([plan]), ...serviceOverrides }));
   const taskId = plan.ids.Sketch;
-  const startImport = (kind, onProgress = () => {}) => app.actions.importAttachments({ taskId, kind, onProgress });
+  const startImport = (kind) => app.actions.importAttachments({ taskId, kind });
   return {
     ...app,
     plan,

@@ -7,7 +7,8 @@ export const MAX_MEMO_LENGTH = 10_000;
 export const MIN_DATE = '1900-01-01';
 export const MAX_DATE = '2100-12-31';
 
-export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
+export const MAX_ATTACHMENT_MEGABYTES = 25;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
 export const MAX_ATTACHMENTS_PER_TASK = 20;
 
 export const MAX_OUTLINE_LINE_COUNT = 2_000;

@@ -12,8 +12,11 @@ export type PhotoAccess = 'granted' | 'limited' | 'denied';
 export interface ImagePicker {
   /** Shows the system prompt if the user has not answered it yet. */
   requestAccess(): Promise<PhotoAccess>;
-  /** Resolves with the files in picked order, or with none if the user cancels. It can return more than `maxCount`. */
-  pickImages(maxCount: number): Promise<SourceFile[]>;
+  /**
+   * Resolves with the files in picked order, possibly more than `maxCount`. If the user cancels, it resolves with none,
+   * or with the selection of the previous pick if that was for the same `taskId` and the system interrupted it.
+   */
+  pickImages(taskId: string, maxCount: number): Promise<SourceFile[]>;
 }
 
 export interface DocumentPicker {

@@ -29,6 +29,8 @@ async function loadState(context: StoreContext): Promise<void> {
   if (skipReasons.length > 0) console.warn(`Skipped while loading:\n${skipReasons.join('\n')}`);
   // A file may belong to a skipped record, or to a database that was lost, so it is deleted only after a complete load.
   if (data.hasSchemaVersion && skipReasons.length === 0) await deleteUnreferencedFiles(services.fileStore, records);
+  // An interrupted import leaves its copies in the cache.
+  await deleteTemporaryFiles(services.fileStore);
 
   context.pageTables = data.pageTables;
   // A toast's actions refer to the records that this load replaces.

@@ -1,14 +1,6 @@
-import {
-  correctExtension,
-  createLocalUri,
-  detectFormat,
-  HEADER_LENGTH,
-  JPEG_END_MARKER,
-  STORED_FORMATS,
-  type StoredFormat,
-  toBinaryString,
-} from '@/domain/attachment-files';
+import { correctExtension, createLocalUri, STORED_FORMATS, type StoredFormat } from '@/domain/attachment-files';
 import type { StoredFile } from '@/domain/attachment-rules';
+import { detectFormat, HEADER_LENGTH, JPEG_END_MARKER, toBinaryString } from '@/domain/file-signatures';
 import { MAX_ATTACHMENT_BYTES } from '@/domain/limits';
 import type { FileStore } from '@/services/file-store';
 import type { SourceFile } from '@/services/pickers';

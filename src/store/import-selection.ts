@@ -5,19 +5,14 @@ import type { Attachment } from '@/domain/schemas';
 import { commitChanges } from './commit-changes';
 import { importFile, type NamedFile } from './import-file';
 import { ImportRefusal, toRefusal } from './import-refusal';
+import type { ImportProgress } from './state';
 import type { StoreContext } from './store-context';
 import { deleteFiles, deleteTemporaryFiles } from './stored-files';
-
-export interface ImportProgress {
-  completedCount: number;
-  totalCount: number;
-}
 
 export interface ImportRequest {
   taskId: string;
   /** Selects the picker. The kind of each attachment comes from its bytes. */
   kind: Attachment['kind'];
-  onProgress: (progress: ImportProgress) => void;
 }
 
 /** The user can delete the task, or all data, while an import is running. */
@@ -25,12 +20,16 @@ function hasTask({ store }: StoreContext, taskId: string): boolean {
   return store.getState().records.tasks.has(taskId);
 }
 
+function setProgress({ store }: StoreContext, taskId: string, progress: ImportProgress): void {
+  store.setState({ activeImport: { taskId, progress } });
+}
+
 async function pickFiles({ services, store }: StoreContext, { taskId, kind }: ImportRequest): Promise<NamedFile[]> {
   const capacity = getRemainingCapacity(store.getState().records, taskId);
   if (capacity === 0) throw new ImportRefusal('tooMany', null);
 
   const sourceFiles = await (kind === 'image'
-    ? services.imagePicker.pickImages(capacity)
+    ? services.imagePicker.pickImages(taskId, capacity)
     : services.documentPicker.pickPdfs());
   const files = sourceFiles.map((file, index) => ({
     ...file,
@@ -42,14 +41,13 @@ async function pickFiles({ services, store }: StoreContext, { taskId, kind }: Im
 }
 
 /** Commits all of `files` or none. They are processed serially, because a conversion decodes the whole image. */
-async function attachFiles(context: StoreContext, request: ImportRequest, files: NamedFile[]): Promise<void> {
+async function attachFiles(context: StoreContext, taskId: string, files: NamedFile[]): Promise<void> {
   const { services } = context;
-  const { taskId, onProgress } = request;
   const storedFiles: StoredFile[] = [];
   let isCommitted = false;
   try {
     for (const file of files) {
-      onProgress({ completedCount: storedFiles.length, totalCount: files.length });
+      setProgress(context, taskId, { completedCount: storedFiles.length, totalCount: files.length });
       try {
         storedFiles.push(await importFile(services, file));
       } catch (error) {
@@ -72,13 +70,16 @@ async function attachFiles(context: StoreContext, request: ImportRequest, files:
 /** Opens a picker and attaches its selection. Resolves with the refusal if there is one to show, and never rejects. */
 export async function importSelection(context: StoreContext, request: ImportRequest): Promise<ImportRefusal | null> {
   const { fileStore } = context.services;
+  const { taskId } = request;
+  setProgress(context, taskId, 'picking');
   try {
     const files = await pickFiles(context, request);
-    if (files.length > 0) await attachFiles(context, request, files);
+    if (files.length > 0) await attachFiles(context, taskId, files);
     return null;
   } catch (error) {
-    return hasTask(context, request.taskId) ? await toRefusal(error, null, fileStore) : null;
+    return hasTask(context, taskId) ? await toRefusal(error, null, fileStore) : null;
   } finally {
     await deleteTemporaryFiles(fileStore);
+    context.store.setState({ activeImport: null });
   }
 }

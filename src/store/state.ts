@@ -15,6 +15,9 @@ export interface Toast {
   actions?: readonly ToastAction[];
 }
 
+/** `picking` also covers the time in which the picker copies the selection. */
+export type ImportProgress = 'picking' | { completedCount: number; totalCount: number };
+
 export interface AppState {
   loadStatus: 'loading' | 'ready' | 'readFailed' | 'newerFormat';
   records: Records;
@@ -26,6 +29,8 @@ export interface AppState {
   toast: Toast | null;
   /** The rows that the user collapsed in a project's chart. Not stored. */
   collapsedChartRowIds: ReadonlySet<string>;
+  /** The attachment import that is running. It continues if its task is closed. */
+  activeImport: { taskId: string; progress: ImportProgress } | null;
 }
 
 /** The dictionary always follows `settings.language`. */
@@ -42,5 +47,6 @@ export function createInitialState(settings: Settings): AppState {
     today: getLocalDay(new Date()),
     toast: null,
     collapsedChartRowIds: new Set(),
+    activeImport: null,
   };
 }

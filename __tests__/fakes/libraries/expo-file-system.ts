@@ -6,6 +6,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createTemporaryDirectory } from '../temporary-directory';
 
 const CONTENT_SCHEME = 'content://';
+const DOCUMENT_URI_PREFIX = `${CONTENT_SCHEME}provider/document/`;
+const MEDIA_URI_PREFIX = `${CONTENT_SCHEME}media/picker/`;
 
 /** The device behind the mock. The name of its container needs percent-encoding in a URI. */
 export const disk = {
@@ -34,10 +36,10 @@ export const disk = {
     return pathToFileURL(path).href;
   },
   /** Returns the content:// URI of a new file that another app owns. */
-  writeSharedFile(bytes) {
+  writeSharedFile(bytes, isDocument = true) {
     const name = randomUUID();
     fs.writeFileSync(disk.getPath('OtherApp', name), bytes);
-    return CONTENT_SCHEME + name;
+    return (isDocument ? DOCUMENT_URI_PREFIX : MEDIA_URI_PREFIX) + name;
   },
   listFiles(directoryName) {
     const entries = fs.readdirSync(disk.getPath(directoryName), { recursive: true, withFileTypes: true });
@@ -45,14 +47,14 @@ export const disk = {
   },
 };
 
-export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r' };
 
 class Entry {
   constructor(base, ...segments) {
     const baseUri = base.uri ?? base;
-    this.isShared = baseUri.startsWith(CONTENT_SCHEME);
-    this.path = this.isShared
-      ? disk.getPath('OtherApp', baseUri.slice(CONTENT_SCHEME.length))
+    this.contentUri = baseUri.startsWith(CONTENT_SCHEME) ? baseUri : null;
+    this.path = this.contentUri
+      ? disk.getPath('OtherApp', basename(baseUri))
       : join(fileURLToPath(baseUri), ...segments);
   }
 
@@ -86,8 +88,16 @@ export class File extends Entry {
     if (disk.copyLimitBytes !== null) throw new Error('write failed: ENOSPC (No space left on device)');
   }
 
-  open(mode = FileMode.ReadWrite) {
-    if (this.isShared && mode !== FileMode.ReadOnly) throw new Error('Permission Denial: writing');
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  write(content) {
+    fs.writeFileSync(this.path, content);
+  }
+
+  open() {
+    if (this.contentUri?.startsWith(MEDIA_URI_PREFIX)) throw new Error('File handle is not supported');
     const bytes = fs.readFileSync(this.path);
     disk.openHandleCount += 1;
     const handle = {

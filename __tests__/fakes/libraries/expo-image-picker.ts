@@ -2,16 +2,22 @@ import { Platform } from 'react-native';
 
 import { disk } from './expo-file-system';
 
-/** `selection` holds `{ name?, bytes, width?, height? }`. A file with `hasNoType` is one whose provider gives no type. */
+/**
+ * `selection` holds `{ name?, bytes, width?, height? }`. A file with `untypedProvider`, which is "document" or "media",
+ * comes from a provider that reports no type. With `pendingError`, the files of `pendingSelection` cannot be read.
+ */
 export const photoLibrary = {
   reset() {
-    Object.assign(photoLibrary, { accessPrivileges: 'all', selection: [], pendingSelection: [] });
+    Object.assign(photoLibrary, { accessPrivileges: 'all', selection: [], pendingSelection: [], pendingError: null });
   },
 };
 
-function toAsset({ name = null, bytes, width = 0, height = 0, hasNoType }, quality) {
+function toAsset({ name = null, bytes, width = 0, height = 0, untypedProvider }, quality) {
   // Android hands such a file over without copying it, and without metadata.
-  if (hasNoType) return { type: null, uri: disk.writeSharedFile(bytes), width: 0, height: 0, fileName: null };
+  if (untypedProvider) {
+    const uri = disk.writeSharedFile(bytes, untypedProvider === 'document');
+    return { type: null, uri, width: 0, height: 0, fileName: null };
+  }
   if (quality !== 1) throw new Error('The mock does not recompress, which the library does below quality 1');
   // Android names a HEIC copy ".jpeg".
   const uri = disk.writeCacheFile('ImagePicker', 'jpeg', bytes);
@@ -38,5 +44,7 @@ export const launchImageLibraryAsync = jest.fn(async ({ allowsMultipleSelection,
 /** Android only. Reading the result clears it. */
 export async function getPendingResultAsync() {
   const files = photoLibrary.pendingSelection.splice(0);
-  return Platform.OS === 'android' && files.length > 0 ? toResult(files, 1) : null;
+  if (Platform.OS !== 'android' || files.length === 0) return null;
+  if (photoLibrary.pendingError) throw photoLibrary.pendingError;
+  return toResult(files, 1);
 }

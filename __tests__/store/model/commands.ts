@@ -8,7 +8,7 @@ const selectParent = ({ tasks }, projectId, index) =>
     tasks.filter((task) => task.projectId === projectId && task.parentId === null),
     index,
   );
-const listFamily = ({ tasks }, { id }) => tasks.filter((task) => task.id === id || task.parentId === id);
+const listTaskAndSubtasks = ({ tasks }, { id }) => tasks.filter((task) => task.id === id || task.parentId === id);
 const listProjectTasks = ({ tasks }, { id }) => tasks.filter((task) => task.projectId === id);
 const includeAttachments = ({ attachments }, tasks) => [
   ...tasks,
@@ -87,12 +87,12 @@ export const COMMANDS = {
     weight: 4,
     target: 'tasks',
     createArguments: (task) => [task.id],
-    listRemoved: (task, _step, model) => includeAttachments(model, listFamily(model, task)),
+    listRemoved: (task, _step, model) => includeAttachments(model, listTaskAndSubtasks(model, task)),
   },
   duplicateTask: {
     target: 'tasks',
     createArguments: (task) => [task.id],
-    countAdded: (task, _step, model) => listFamily(model, task).length,
+    countAdded: (task, _step, model) => listTaskAndSubtasks(model, task).length,
   },
   // Any task can be drawn as the new parent, so this also tries a third level and another project.
   moveTaskToParent: {
@@ -121,7 +121,7 @@ export const COMMANDS = {
     weight: 10,
     target: 'tasks',
     mayBeRejected: true,
-    createArguments: (task, { flag }) => [{ taskId: task.id, kind: flag ? 'image' : 'pdf', onProgress() {} }],
+    createArguments: (task, { flag }) => [{ taskId: task.id, kind: flag ? 'image' : 'pdf' }],
     countAdded: (_task, { count }) => count,
   },
   removeAttachment: {

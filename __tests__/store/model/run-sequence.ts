@@ -16,7 +16,7 @@ import {
 } from './invariants';
 
 /** Starts the app on a copy of `disk`, and retries if `fault` fails the read. */
-async function launch(disk, generateId, fault = null) {
+async function launchStore(disk, generateId, fault = null) {
   const device = createFaultyDevice(disk, generateId);
   const { store, actions } = createAppStore(device.services);
   device.setFault(fault);
@@ -30,7 +30,7 @@ async function launch(disk, generateId, fault = null) {
 
 /** Asserts that a launch on `disk` finds exactly `model`, and returns the launched app. */
 async function launchAndVerify(disk, model, generateId, fault) {
-  const app = await launch(disk, generateId, fault);
+  const app = await launchStore(disk, generateId, fault);
   // deleteAllData stores the language in a second write. If that is lost, the next launch takes the device's language.
   const settings = disk.entries.has('settings')
     ? model.settings
@@ -107,7 +107,7 @@ async function runStep(app, step) {
 export async function runSequence(steps) {
   let idCount = 0;
   const generateId = () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;
-  let app = await launch(EMPTY_DISK, generateId);
+  let app = await launchStore(EMPTY_DISK, generateId);
   await app.actions.createProject({ name: 'Kitchen renovation' });
 
   for (const step of steps) {

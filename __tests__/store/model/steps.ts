@@ -9,11 +9,11 @@ import { FULL_JAPANESE_MEMO } from '../../support/storage';
 const MAX_STEP_COUNT = 40;
 const JUNE_1 = toEpochDay('2026-06-01');
 
-const weighted = (weight, arbitrary) => ({ weight, arbitrary });
+const withWeight = (weight, arbitrary) => ({ weight, arbitrary });
 
 const day = fc.oneof(
-  weighted(20, fc.integer({ min: JUNE_1, max: JUNE_1 + 30 })),
-  weighted(1, fc.constantFrom(MIN_DAY, MAX_DAY)),
+  withWeight(20, fc.integer({ min: JUNE_1, max: JUNE_1 + 30 })),
+  withWeight(1, fc.constantFrom(MIN_DAY, MAX_DAY)),
 );
 
 const taskFields = fc
@@ -33,17 +33,17 @@ const taskFields = fc
 
 function createFaults(...types) {
   // Most actions make one call. An import makes four for each file before its commit.
-  const callIndex = fc.oneof(weighted(2, fc.constant(0)), weighted(1, fc.nat(3)), weighted(1, fc.nat(14)));
+  const callIndex = fc.oneof(withWeight(2, fc.constant(0)), withWeight(1, fc.nat(3)), withWeight(1, fc.nat(14)));
   return fc.oneof(
-    weighted(3, fc.constant(null)),
-    weighted(2, fc.record({ type: fc.constantFrom(...types), callIndex })),
+    withWeight(3, fc.constant(null)),
+    withWeight(2, fc.record({ type: fc.constantFrom(...types), callIndex })),
   );
 }
 
 /** Every step has the same inputs, and each command uses those that it needs. */
 const step = fc.record({
   commandName: fc.oneof(
-    ...Object.entries(COMMANDS).map(([name, { weight = 2 }]) => weighted(weight, fc.constant(name))),
+    ...Object.entries(COMMANDS).map(([name, { weight = 2 }]) => withWeight(weight, fc.constant(name))),
   ),
   index: fc.nat(99),
   otherIndex: fc.nat(99),
@@ -54,8 +54,8 @@ const step = fc.record({
   fields: taskFields,
   fault: createFaults('error', 'diskFull', 'crashBefore', 'crashAfter'),
   restart: fc.oneof(
-    weighted(6, fc.constant(null)),
-    weighted(1, fc.record({ fault: createFaults('error', 'diskFull') })),
+    withWeight(6, fc.constant(null)),
+    withWeight(1, fc.record({ fault: createFaults('error', 'diskFull') })),
   ),
 });
 

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Attachment } from '@/domain/schemas';
-import { useAppStore } from '@/hooks/use-app-store';
+import { useAppState, useAppStore } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
-import type { ImportProgress } from '@/store/import-selection';
+import type { ImportProgress } from '@/store/state';
 
 import { PhotoAccessDialog } from './PhotoAccessDialog';
 import { RefusalDialog } from './RefusalDialog';
 
 interface AttachmentImport {
-  /** `picking` also covers the time in which the picker copies the selection. Null if no import is running. */
-  progress: ImportProgress | 'picking' | null;
+  /** Null if no import is running for the task. */
+  progress: ImportProgress | null;
   isAccessLimited: boolean;
   startImport: (kind: Attachment['kind']) => Promise<void>;
 }
@@ -21,7 +21,7 @@ interface AttachmentImport {
 export function useAttachmentImport(taskId: string): AttachmentImport {
   const { actions, services } = useAppStore();
   const openOverlay = useOpenOverlay();
-  const [progress, setProgress] = useState<AttachmentImport['progress']>(null);
+  const progress = useAppState(({ activeImport }) => (activeImport?.taskId === taskId ? activeImport.progress : null));
   const [isAccessLimited, setIsAccessLimited] = useState(false);
 
   const startImport = useSingleFlight(async (kind: Attachment['kind']) => {
@@ -32,9 +32,7 @@ export function useAttachmentImport(taskId: string): AttachmentImport {
       if (access === 'denied') return openOverlay(PhotoAccessDialog, {});
     }
 
-    setProgress('picking');
-    const refusal = await actions.importAttachments({ taskId, kind, onProgress: setProgress });
-    setProgress(null);
+    const refusal = await actions.importAttachments({ taskId, kind });
     if (!refusal) return;
     services.haptics.play('error');
     openOverlay(RefusalDialog, { refusal });

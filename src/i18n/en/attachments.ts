@@ -1,5 +1,4 @@
-import { MAX_ATTACHMENT_MEGABYTES } from '@/domain/attachment-files';
-import { MAX_ATTACHMENTS_PER_TASK } from '@/domain/limits';
+import { MAX_ATTACHMENT_MEGABYTES, MAX_ATTACHMENTS_PER_TASK } from '@/domain/limits';
 
 /** `fileName` is null if the picker failed before it returned a file. */
 function describeFile(fileName: string | null): string {

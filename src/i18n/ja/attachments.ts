@@ -1,5 +1,4 @@
-import { MAX_ATTACHMENT_MEGABYTES } from '@/domain/attachment-files';
-import { MAX_ATTACHMENTS_PER_TASK } from '@/domain/limits';
+import { MAX_ATTACHMENT_MEGABYTES, MAX_ATTACHMENTS_PER_TASK } from '@/domain/limits';
 import type * as en from '@/i18n/en/attachments';
 
 function describeFile(fileName: string | null): string {

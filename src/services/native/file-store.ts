@@ -16,7 +16,7 @@ async function prepareAttachmentsDirectory(): Promise<void> {
 }
 
 /** `delete` throws if the entry does not exist. */
-function deleteIfExists(entry: File | Directory): void {
+export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -46,7 +46,7 @@ export const nativeFileStore: FileStore = {
     return file.exists ? file.size : null;
   },
   async readSourceBytes(sourceUri, offset, length) {
-    // The default mode also requests write access, which another app's content:// URI does not grant.
+    // It throws for a content:// URI, unless that belongs to a document provider.
     const handle = new File(sourceUri).open(FileMode.ReadOnly);
     try {
       handle.offset = offset;
