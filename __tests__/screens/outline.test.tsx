@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { advanceTime, enterText, launchProject, listRowIds, PHONE, press } from '../support/app';
+import { advanceTime, enterText, launchProject, listRowIds, PHONE, press, TABLET } from '../support/app';
 import { createPlan } from '../support/plans';
 import { readStoredRecords, readStoredTask } from '../support/store';
 
@@ -32,21 +33,65 @@ test('the preview says what is left out', async () => {
   expect(screen.getByText(/Not added: line 1\.\sNot used: column “Owner”\./)).toBeOnTheScreen();
 });
 
-test('an error names its line and cause, and blocks the button until it is fixed', async () => {
+test('an error names its line and cause', async () => {
   await pasteOutline('Order\t2026-06-01\nBuild\t03/04/2026');
   expect(screen.getByText('Line 2: 03/04/2026')).toBeOnTheScreen();
   expect(screen.getByText(/could be either way round/)).toBeOnTheScreen();
+});
+
+test('an error disables the button until it is fixed', async () => {
+  await pasteOutline('Order\t2026-06-01\nBuild\t03/04/2026');
   expect(screen.getByTestId('outline-submit')).toBeDisabled();
 
   await enterText('Outline', 'Order\t2026-06-01\nBuild\t2026-04-03');
   expect(screen.getByTestId('outline-submit')).toBeEnabled();
 });
 
-test('a tap on an error selects its text in the field until the next edit', async () => {
+test('one tap gives dates their year, across New Year', async () => {
+  const services = await pasteOutline('Order\t12月21日\t1月8日');
+  await press('Dec 21, 2026', 'radio');
+  expect(screen.getByText('All tasks: Dec 21, 2026 – Jan 8, 2027')).toBeOnTheScreen();
+
+  await press('Add 1 task');
+  expect(readStoredTask(services, 'Order')).toMatchObject({ startDate: '2026-12-21', endDate: '2027-01-08' });
+});
+
+test('the title of a sheet is added only on request', async () => {
+  const services = await pasteOutline('Kitchen plan\nOrder\t2026-06-01\nBuild\t2026-06-08');
+  expect(screen.getByRole('button', { name: 'Add 2 tasks' })).toBeOnTheScreen();
+
+  await press('Add it as a task', 'switch');
+  await press('Add 3 tasks');
+  expect(readStoredTask(services, 'Kitchen plan')).toBeDefined();
+});
+
+test.each([
+  ['a tablet', true, TABLET],
+  ['a phone', false, PHONE],
+])('on %s, autoFocus of the field is %s', async (_name, expected, size) => {
+  await pasteOutline('', { size });
+  expect(screen.getByTestId('outline-input').props.autoFocus).toBe(expected);
+});
+
+test.each([
+  ['a paste dismisses', 'Design\nBuild\nPaint', 1],
+  ['a typed line break does not dismiss', 'Design\n', 0],
+])('on a phone, %s the keyboard', async (_name, text, callCount) => {
+  await pasteOutline('Design', { size: PHONE });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await enterText('Outline', text);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(callCount);
+});
+
+test('a tap on an error selects its text in the field', async () => {
   await pasteOutline('Order\t2026-06-01\r\nBuild\t03/04/2026');
   await press(/^Line 2/);
   expect(screen.getByTestId('outline-input').props.selection).toEqual({ start: 24, end: 34 });
+});
 
+test('an edit releases the selection of an error', async () => {
+  await pasteOutline('Order\t2026-06-01\r\nBuild\t03/04/2026');
+  await press(/^Line 2/);
   await enterText('Outline', 'Order\t2026-06-01\r\nBuild\t2');
   expect(screen.getByTestId('outline-input').props.selection).toBeUndefined();
 });

@@ -71,19 +71,39 @@ test('the copy of a title at the limit is shortened by whole characters', async 
   expect(listTitles(app, plan.project.id)[1]).toEqual([`${'𠮷'.repeat(113)} (copy)`]);
 });
 
-test('a project copy starts on the new date, with statuses reset and text kept, in one write', async () => {
-  const plan = createKitchenPlan();
-  const { actions, services } = await loadStoreWithPlans(plan);
-  const copy = await actions.duplicateProject(plan.project.id, { name: 'Next client', startDate: '2026-07-01' });
+describe('a project copy', () => {
+  async function copyKitchenPlan() {
+    const plan = createKitchenPlan();
+    const { actions, services } = await loadStoreWithPlans(plan);
+    const copy = await actions.duplicateProject(plan.project.id, { name: 'Next client', startDate: '2026-07-01' });
+    const tasks = readStoredRecords(services, 'tasks').filter((task) => task.projectId === copy.id);
+    return { copy, tasks, services };
+  }
 
-  expect(copy).toMatchObject({ name: 'Next client', description: 'Ground floor' });
-  expect(readStoredRecords(services, 'tasks').filter((task) => task.projectId === copy.id)).toMatchObject([
-    { title: 'Design', startDate: null, endDate: null },
-    { title: 'Measure', startDate: '2026-07-01', endDate: '2026-07-03', status: 'notStarted', memo: '3.2 m' },
-    { title: 'Sketch', startDate: null, endDate: '2026-07-09' },
-    { title: 'Build' },
-  ]);
-  expect(services.keyValueStore.writes).toHaveLength(1);
+  test('has the new name and the original description', async () => {
+    const { copy } = await copyKitchenPlan();
+    expect(copy).toMatchObject({ name: 'Next client', description: 'Ground floor' });
+  });
+
+  test('starts on the new date', async () => {
+    const { tasks } = await copyKitchenPlan();
+    expect(tasks.map((task) => [task.title, task.startDate, task.endDate])).toEqual([
+      ['Design', null, null],
+      ['Measure', '2026-07-01', '2026-07-03'],
+      ['Sketch', null, '2026-07-09'],
+      ['Build', null, null],
+    ]);
+  });
+
+  test('resets a status and keeps a memo', async () => {
+    const { tasks } = await copyKitchenPlan();
+    expect(tasks.find((task) => task.title === 'Measure')).toMatchObject({ status: 'notStarted', memo: '3.2 m' });
+  });
+
+  test('is one write', async () => {
+    const { services } = await copyKitchenPlan();
+    expect(services.keyValueStore.writes).toHaveLength(1);
+  });
 });
 
 const COMMANDS = {

@@ -6,14 +6,16 @@ export function toSheetText(...rows) {
 }
 
 /** Lists the titles that `text` gives, with "> " before a subtask. */
-export function parseTitles(text) {
-  return parseOutline(text).entries.map(({ depth, fields }) => (depth > 0 ? `> ${fields.title}` : fields.title));
+export function parseTitles(text, options) {
+  return parseOutline(text, options).entries.map(({ depth, fields }) =>
+    depth > 0 ? `> ${fields.title}` : fields.title,
+  );
 }
 
 /** Describes each task as its title, dates and status. */
-export function parseTasks(text) {
-  const titles = parseTitles(text);
-  return parseOutline(text).entries.map(({ fields }, index) => [
+export function parseTasks(text, options) {
+  const titles = parseTitles(text, options);
+  return parseOutline(text, options).entries.map(({ fields }, index) => [
     titles[index],
     fields.startDate,
     fields.endDate,

@@ -17,6 +17,7 @@ test.each([
   '1 Jun 2026',
   '01-Jun-2026',
   '2026/06/01 0:00:00',
+  'Jun 1, 2026 at 12:00 AM',
   '2026-06-01T09:00:00+09:00',
 ])('%s is June 1, 2026', (cell) => {
   expect(parseDateText(cell)).toEqual({ date: '2026-06-01' });
@@ -41,6 +42,7 @@ test.each([
   ['1899-12-31', 'dateOutOfRange'],
   ['0026-06-01', 'dateOutOfRange'],
   ['next week', 'unreadableDate'],
+  ['1.2.3', 'unreadableDate'],
   ['46174', 'unreadableDate'],
 ])('%s is reported as %s', (cell, error) => {
   expect(parseDateText(cell)).toEqual({ error });

@@ -12,6 +12,11 @@ test.each([
   ['nested bullets', '- Design\n  * Measure\n  • Sketch\n・Build'],
   ['plain lines over bullets', 'Design\n・Measure\n・Sketch\nBuild'],
   ['section marks', '■Design\nMeasure\nSketch\n■Build'],
+  ['sections in brackets', '【Design】\nMeasure\nSketch\n＜Build＞'],
+  ['large bullets over small bullets', '●Design\n・Measure\n・Sketch\n●Build'],
+  ['numbers with a Japanese comma', '1、Design\n・Measure\n・Sketch\n2、Build'],
+  ['a checklist from Apple Notes', 'Design\n\t✓\tMeasure\n\t◦\tSketch\nBuild'],
+  ['bold headings from Notion', '## **Design**\n- [ ]  Measure\n- [ ]  Sketch\n## **Build**'],
   ['numbering', '1. Design\n1.1 Measure\n1.2. Sketch\n2. Build'],
   ['numbering without periods', '1 Design\n1.1 Measure\n1.2 Sketch\n2 Build'],
   ['full-width numbering', '１．Design\n１－１　Measure\n１－２　Sketch\n２．Build'],
@@ -33,6 +38,9 @@ test.each([
   '*Urgent* call',
   '#12 screws',
   'A, B, C',
+  '○○社に連絡',
+  '【至急】見積もり',
+  '1、2階の清掃',
 ])('the title %j is kept as typed', (title) => {
   expect(parseTitles(`1. Paint\n    ${title}`)).toEqual(['Paint', `> ${title}`]);
 });
@@ -50,6 +58,15 @@ test('a line without a number does not adopt the rest of a numbered list', () =>
 
 test('a line of column names with commas is a task unless rows follow it', () => {
   expect(parseTitles('Start, finish\nOrder')).toEqual(['Start, finish', 'Order']);
+});
+
+test('a bullet and a tab before a status word do not make a note a sheet', () => {
+  expect(parseTitles('Boxes\n\t•\tOpen\n\t•\tFlatten')).toEqual(['Boxes', '> Open', '> Flatten']);
+});
+
+test('the address of a title that is a Markdown link moves to the memo', () => {
+  const [entry] = parseOutline('- [Design](https://example.com/design)').entries;
+  expect(entry.fields).toMatchObject({ title: 'Design', memo: 'https://example.com/design' });
 });
 
 test('a checked box means Completed', () => {

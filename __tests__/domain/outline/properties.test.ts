@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import { toEpochDay, toIsoDate } from '@/domain/dates';
 import { createOutlineTasks } from '@/domain/outline/outline-tasks';
 import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
 import { EMPTY_RECORDS } from '@/domain/records';
@@ -10,11 +11,12 @@ import { parseTasks, toSheetText } from '../../support/outline';
 import { PROPERTY_OPTIONS, taskFieldsArbitrary } from '../../support/plan-arbitraries';
 
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 2_000 };
+const today = toEpochDay('2026-05-01');
 const FRAGMENTS = [
   ...['\n', '\n', '\n', '\r\n', '\t', '\t', '\t', ' ', '　', '"', ',', '|', '\u200B'],
   ...['- ', '# ', '1. ', '1.1 ', '1', '[x] ', '・', '---'],
   ...['Task', 'Parent', 'Subtask', 'Start', 'End', 'Status', 'Notes', 'Level', '完了', 'Design', 'あ'.repeat(70)],
-  ...['2026-06-01', '2026/7/1', '03/04/2026', '2026-02-30', '9999-01-01'],
+  ...['2026-06-01', '2026/7/1', '03/04/2026', '2026-02-30', '9999-01-01', '12/20', '1月5日(火)', '6/1/26', '〜'],
 ];
 const textArbitrary = fc
   .array(
@@ -26,10 +28,17 @@ const textArbitrary = fc
   )
   .map((fragments) => fragments.join(''));
 
+/** Parses `text` with the first answer to its date question. */
+function parseWithFirstAnswer(text) {
+  const [selectedDate = null] =
+    parseOutline(text, { dateChoice: { today, selectedDate: null } }).dateQuestion?.options ?? [];
+  return parseOutline(text, { dateChoice: { today, selectedDate } });
+}
+
 test('parseOutline never throws', () => {
   fc.assert(
     fc.property(textArbitrary, (text) => {
-      expect(() => parseOutline(text)).not.toThrow();
+      expect(() => parseWithFirstAnswer(text)).not.toThrow();
     }),
     OPTIONS,
   );
@@ -39,7 +48,7 @@ test('every outline that can be added gives tasks that pass the schema', () => {
   const context = { timestamp: '2026-01-01T00:00:00.000Z', generateId: randomUUID };
   fc.assert(
     fc.property(textArbitrary, (text) => {
-      const outline = parseOutline(text);
+      const outline = parseWithFirstAnswer(text);
       fc.pre(canAddOutline(outline));
       const tasks = createOutlineTasks(EMPTY_RECORDS, randomUUID(), outline.entries, context);
       expect(tasks.filter((task) => !taskSchema.safeParse(task).success)).toEqual([]);
@@ -64,6 +73,22 @@ test('tasks written as rows under a header, in any column order, are read back u
       );
       const text = toSheetText(...rows.map((cells) => columnOrder.map((column) => cells[column])));
       expect(parseTasks(text)).toEqual(expectedTasks);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('consecutive tasks within eleven months, written without years, are restored by one answer', () => {
+  const firstDayArbitrary = fc.integer({ min: toEpochDay('2025-01-01'), max: toEpochDay('2027-12-31') });
+  const durationsArbitrary = fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 1, maxLength: 10 });
+  fc.assert(
+    fc.property(firstDayArbitrary, durationsArbitrary, (firstDay, durations) => {
+      let day = firstDay;
+      const ranges = durations.map((duration) => [toIsoDate(day), toIsoDate((day += duration))]);
+      const removeYear = (date) => date.replace(/^\d+-(\d+)-(\d+)$/, '$1月$2日');
+      const text = toSheetText(...ranges.map((range) => ['Order', ...range.map(removeYear)]));
+      const tasks = parseTasks(text, { dateChoice: { today, selectedDate: ranges[0][0] } });
+      expect(tasks.map(([, startDate, endDate]) => [startDate, endDate])).toEqual(ranges);
     }),
     PROPERTY_OPTIONS,
   );

@@ -70,6 +70,48 @@ test('a title above the header and a repeated header are left out, with a warnin
   expect(parseOutline(text).warnings).toEqual([{ code: 'ignoredLines', subjects: [1, 2, 8] }]);
 });
 
+describe('the first row of a sheet without a header', () => {
+  const NUMBERED_ROWS = LAYOUTS['outline numbers'];
+
+  test.each([
+    ['alone on its line', toSheetText(['Kitchen plan'], ...ROWS)],
+    ['in a merged cell above an empty row', toSheetText(['Kitchen plan', '', '', '', ''], [], ...ROWS)],
+    ['above a column of numbers', toSheetText(['Kitchen plan'], ...NUMBERED_ROWS)],
+    ['above two more levels', toSheetText(['Kitchen plan'], ...LAYOUTS['an empty first column'])],
+    ['above comma-separated rows', ['Kitchen plan', ...ROWS.map((cells) => cells.join(','))].join('\n')],
+  ])('is left out if it is a caption %s', (_name, text) => {
+    expect(parseTasks(text)).toEqual(EXPECTED_TASKS);
+    expect(parseOutline(text).captionLineNumber).toBe(1);
+  });
+
+  test.each([
+    ['has subtasks', 'Design\n\tMeasure\t2026-06-01\n\tSketch\t2026-06-04'],
+    ['is one of several tasks without dates', 'Design\nOrder\t2026-06-01\nBuild'],
+    ['is above a single row', 'Design\nOrder\t2026-06-01'],
+  ])('is a task if it %s', (_name, text) => {
+    expect(parseTitles(text)[0]).toBe('Design');
+  });
+
+  test('is a task if the caption is included', () => {
+    expect(parseTitles(toSheetText(['Kitchen plan'], ...ROWS), { includesCaption: true })[0]).toBe('Kitchen plan');
+  });
+});
+
+test.each([
+  ['Name\tDate\nOrder\tJune 1, 2026 → June 3, 2026', ['2026-06-01', '2026-06-03']],
+  ['タスク\t期間\nOrder\t2026/6/1〜2026/6/3', ['2026-06-01', '2026-06-03']],
+  ['Order\t2026-06-01 - 2026-06-03', ['2026-06-01', '2026-06-03']],
+  ['Order\t～2026/6/3', [null, '2026-06-03']],
+])('the range in %j gives the start and the end', (text, dates) => {
+  expect(parseTasks(text)).toEqual([['Order', ...dates, 'notStarted']]);
+  expect(parseOutline(text).warnings).toEqual([]);
+});
+
+test('a weekday that contradicts its date has a warning', () => {
+  const { warnings } = parseOutline('Order\t2026/6/1(月)\t2026/6/3(木)');
+  expect(warnings).toEqual([{ code: 'wrongWeekdays', subjects: [1] }]);
+});
+
 test('a column without a role is named in a warning', () => {
   const text = toSheetText(['Task', 'Owner', 'Due'], ['Order', 'Sam', '2026-06-01', '120']);
   expect(parseOutline(text).warnings).toEqual([{ code: 'ignoredColumns', subjects: ['Owner', 4] }]);

@@ -1,13 +1,14 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Dialog } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
-import type { OutlineError } from '@/domain/outline/outline-types';
-import { canAddOutline, findErrorRange, parseOutline, type TextRange } from '@/domain/outline/parse-outline';
-import { useActions, useDictionary } from '@/hooks/use-app-store';
+import { findErrorRange, splitLines, type TextRange } from '@/domain/outline/outline-lines';
+import type { OutlineError, OutlineOptions } from '@/domain/outline/outline-types';
+import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
+import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import type { OverlayProps } from '@/hooks/use-overlay';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -28,20 +29,32 @@ interface OutlineDialogProps extends OverlayProps {
   onAdded?: (firstTaskId: string) => void;
 }
 
+/** A keystroke adds at most one line. */
+function isMultilinePaste(previousText: string, text: string): boolean {
+  return splitLines(text).length > splitLines(previousText).length + 1;
+}
+
 export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
   const { isCompact, isShort } = useWindowLayout();
   const { addOutline } = useActions();
   const confirmLeave = useConfirmLeave();
+  const today = useAppState((state) => state.today);
   const [text, setText] = useState('');
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [includesCaption, setIncludesCaption] = useState(false);
   // Cleared at the next edit or cursor move, because a controlled selection would hold the cursor in place.
   const [requestedSelection, setRequestedSelection] = useState<TextRange>();
   const inputRef = useRef<TextInput>(null);
   const previewText = usePreviewText(text);
-  const previewedOutline = parseOutline(previewText);
+  const options: OutlineOptions = { dateChoice: { today, selectedDate }, includesCaption };
+  const previewedOutline = parseOutline(previewText, options);
+  // On a phone the keyboard leaves too little room for the example before a paste, and for the preview after it.
+  const hasRoomForKeyboard = !isCompact && !isShort;
 
   function changeText(newText: string): void {
+    if (!hasRoomForKeyboard && isMultilinePaste(text, newText)) Keyboard.dismiss();
     setText(newText);
     setRequestedSelection(undefined);
   }
@@ -53,7 +66,7 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
 
   async function saveOutline(): Promise<boolean> {
     // The preview can be behind the field.
-    const outline = parseOutline(text);
+    const outline = parseOutline(text, options);
     const firstTask = canAddOutline(outline) ? await addOutline(projectId, outline.entries) : null;
     if (firstTask) onAdded?.(firstTask.id);
     return firstTask !== null;
@@ -97,6 +110,7 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
             aria-label={strings.outline.input}
             placeholder={strings.outline.example}
             multiline
+            autoFocus={hasRoomForKeyboard}
             text={text}
             smartInsertDelete={false}
             selection={requestedSelection}
@@ -106,7 +120,13 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
           />
         </View>
         <View style={isCompact ? styles.compactPreviewPane : styles.previewPane}>
-          <OutlinePreview outline={previewedOutline} onSelectError={selectError} />
+          <OutlinePreview
+            outline={previewedOutline}
+            includesCaption={includesCaption}
+            onChangeIncludesCaption={setIncludesCaption}
+            onSelectDate={setSelectedDate}
+            onSelectError={selectError}
+          />
         </View>
       </View>
     </Dialog>

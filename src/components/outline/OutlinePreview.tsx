@@ -4,13 +4,16 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { buildPreviewTree } from '@/domain/outline/outline-tasks';
 import type { OutlineError } from '@/domain/outline/outline-types';
 import type { ParsedOutline } from '@/domain/outline/parse-outline';
+import { summarizeProject } from '@/domain/project-summary';
 import { flattenTree } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
 
+import { DateQuestionField } from './DateQuestionField';
 import { OutlineHelp } from './OutlineHelp';
 import { OutlineErrorRow, OutlineTaskRow } from './OutlineRows';
 
@@ -19,30 +22,55 @@ const RENDER_WINDOW_SIZE = 5;
 
 interface OutlinePreviewProps {
   outline: ParsedOutline;
+  includesCaption: boolean;
+  onChangeIncludesCaption: (includesCaption: boolean) => void;
+  onSelectDate: (date: string) => void;
   onSelectError: (error: OutlineError) => void;
 }
 
 /** The tasks that the text describes. Its errors come first, so that one on a distant line is seen without scrolling. */
-export function OutlinePreview({ outline, onSelectError }: OutlinePreviewProps): ReactElement {
-  const strings = useDictionary();
-  const { entries, errors, warnings, exceededLimit } = outline;
+export function OutlinePreview({
+  outline,
+  includesCaption,
+  onChangeIncludesCaption,
+  onSelectDate,
+  onSelectError,
+}: OutlinePreviewProps): ReactElement {
+  const strings = useDictionary().outline;
+  const { entries, errors, warnings, exceededLimit, dateQuestion, captionLineNumber } = outline;
   const tree = buildPreviewTree(entries);
-  // Warnings wait until the errors are fixed, so that they do not push the errors out of a small window.
-  const shownWarnings = errors.length > 0 ? [] : warnings;
-  const noticeMessage = exceededLimit
-    ? strings.outline.limits[exceededLimit]
-    : shownWarnings.map(({ code, subjects }) => strings.outline.warnings[code](subjects)).join('\n');
+  const hasErrors = errors.length > 0;
+  const errorSummary = dateQuestion?.selectedDate === null ? strings.chooseDate : strings.errorCount(errors.length);
+  const warningText = warnings.map(({ code, subjects }) => strings.warnings[code](subjects)).join('\n');
+
+  // Notices are hidden until the errors are fixed, so that they do not push the errors out of a small window.
+  const header = (
+    <View style={styles.notices}>
+      {exceededLimit && <Notice isWarning message={strings.limits[exceededLimit]} />}
+      {dateQuestion && (
+        <DateQuestionField question={dateQuestion} range={summarizeProject(tree).range} onSelect={onSelectDate} />
+      )}
+      {!hasErrors && warningText !== '' && <Notice message={warningText} />}
+      {captionLineNumber !== undefined && (!hasErrors || includesCaption) && (
+        <Notice message={strings.captionFound(captionLineNumber)}>
+          <View style={styles.captionSwitch}>
+            <SwitchRow label={strings.includeCaption} isOn={includesCaption} onChange={onChangeIncludesCaption} />
+          </View>
+        </Notice>
+      )}
+    </View>
+  );
 
   return (
     <>
       <View style={styles.heading}>
         <AppText variant="strongBody" isScaleLimited>
-          {strings.outline.preview}
+          {strings.preview}
         </AppText>
-        {errors.length > 0 && <FieldError message={strings.outline.errorCount(errors.length)} />}
-        {errors.length === 0 && entries.length > 0 && (
+        {hasErrors && <FieldError message={errorSummary} />}
+        {!hasErrors && entries.length > 0 && (
           <AppText variant="caption" color="secondaryText" isScaleLimited>
-            {strings.outline.summary(tree.length, entries.length - tree.length)}
+            {strings.summary(tree.length, entries.length - tree.length)}
           </AppText>
         )}
       </View>
@@ -55,10 +83,7 @@ export function OutlinePreview({ outline, onSelectError }: OutlinePreviewProps):
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          noticeMessage === '' ? null : <Notice isWarning={exceededLimit !== undefined} message={noticeMessage} />
-        }
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={header}
         ListEmptyComponent={OutlineHelp}
       />
     </>
@@ -74,5 +99,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginBottom: SPACING.xs + SPACING.xxs,
   },
-  header: { marginBottom: SPACING.sm },
+  notices: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  // The row's own height already separates it from the message and the edge of the notice.
+  captionSwitch: { alignSelf: 'stretch', marginVertical: -SPACING.sm },
 });

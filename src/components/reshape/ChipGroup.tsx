@@ -8,12 +8,13 @@ import { SPACING } from '@/theme/metrics';
 interface ChipGroupProps<Value> {
   label: string;
   values: readonly Value[];
-  selectedValue: Value;
+  /** Null until the user has chosen. */
+  selectedValue: Value | null;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
 }
 
-/** A labeled choice of exactly one value. */
+/** A labeled group of radio buttons. */
 export function ChipGroup<Value>({
   label,
   values,

@@ -76,6 +76,15 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
       <View style={[styles.stack, hasTwoColumns && styles.columns]}>
         <View style={[styles.stack, hasTwoColumns && styles.choiceColumn]}>
           {!hasTwoColumns && subject}
+          {/* First, so that its text field stays above the keyboard without scrolling. */}
+          <ShiftAmountField amount={amount} onChange={setAmount} />
+          <ChipGroup
+            label={shift.direction}
+            values={DIRECTIONS}
+            selectedValue={direction}
+            getLabel={(value) => shift.directions[value]}
+            onSelect={setDirection}
+          />
           {task && (
             <ChipGroup
               label={shift.scope}
@@ -85,14 +94,6 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
               onSelect={setScope}
             />
           )}
-          <ChipGroup
-            label={shift.direction}
-            values={DIRECTIONS}
-            selectedValue={direction}
-            getLabel={(value) => shift.directions[value]}
-            onSelect={setDirection}
-          />
-          <ShiftAmountField amount={amount} onChange={setAmount} />
         </View>
         <View style={[styles.summary, hasTwoColumns && styles.summaryColumn]}>
           {hasTwoColumns && subject}

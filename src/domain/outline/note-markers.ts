@@ -2,8 +2,8 @@ import { normalizeLine } from '@/domain/text';
 
 import { measureIndent } from './nesting';
 
-/** Among lines with the same indentation, a line is inside the preceding line of a lower rank. */
-export const RANK = { section: -1, plain: 0, number: 1, bullet: Infinity } as const;
+/** Among lines with the same indentation, a line is inside the preceding line of a lower rank, as "・" is in "●". */
+export const RANK = { section: -1, plain: 0, number: 1, largeBullet: 1_000, bullet: Infinity } as const;
 
 export interface NoteLine {
   lineNumber: number;
@@ -18,12 +18,15 @@ export interface NoteLine {
 
 const HEADING = /^(#{1,6})(?:\s+|$)/;
 const SECTION_MARK = /^[■◆▼]\s*/;
-/** A hyphen or asterisk stays when it is part of the title, as in "-5°C" and "*Urgent*". Word pastes "o" and a tab. */
-const BULLET = /^(?:[•・･◦▪▫‣⁃●○◇\uF0A7\uF0B7]|[-*+–—－＊](?=\s|$)|-(?![\d.-])|\*(?!.*\*)|(?:o|§|[a-z][.)])(?=\t))\s*/;
-const CHECKBOX = /^(?:[[［][ \u3000]?[\]］]|[☐□]|([[［][xXｘＸ✓][\]］]|[☑☒✅✓✔]\uFE0F?))\s*/;
-/** "1.", "1)", "(1)", "①" and "1.2.": the punctuation shows that the number is not part of the title. */
+const BRACKETED_SECTION = /^[【＜]([^【】＜＞]+)[】＞]$/;
+const LARGE_BULLET = /^[●◎○◇]/;
+/** A symbol stays when it is part of the title, as in "-5°C", "*Urgent*" and "○○社". Word pastes "o" and a tab. */
+const BULLET =
+  /^(?:[•・･◦▪▫‣⁃◎◇\uF0A7\uF0B7]|●(?!●)|○(?!○)|[-*+–—－＊](?=\s|$)|-(?![\d.-])|\*(?!.*\*)|(?:o|§|[a-z][.)])(?=\t))\s*/;
+const CHECKBOX = /^(?:[[［][ \u3000]?[\]］]|[☐□⬜][\uFE0E\uFE0F]?|([[［][xXｘＸ✓][\]］]|[☑☒✅✓✔]\uFE0F?))\s*/;
+/** "1.", "1、", "1)", "(1)", "①" and "1.2.": the punctuation shows that the number is not part of the title. */
 const PUNCTUATED_NUMBER =
-  /^(?:[(（]?([\d０-９]{1,4}(?:[.．][\d０-９]{1,4})*)(?:[.．](?![\d０-９])|[)）])|[\u2460-\u2473])\s*/;
+  /^(?:[(（]?([\d０-９]{1,4}(?:[.．][\d０-９]{1,4})*)(?:[.．、](?![\d０-９])|[)）])|[\u2460-\u2473])\s*/;
 /** "1", "1.2" and "1-2", which can also begin a title. Japanese text follows the number without a space. */
 const BARE_NUMBER = /^([\d０-９]{1,4}(?:[.．\-－][\d０-９]{1,4})*)(?:\s+|(?=[\u3040-\u9FFF]))/;
 const QUANTITY = /^\s*\d+ [a-z]/;
@@ -78,10 +81,13 @@ export function parseNoteLine(text: string, lineNumber: number, outlineNumbers: 
   const sectionMark = consumePrefix(SECTION_MARK);
   const number = consumePrefix(hasOutlineNumber ? BARE_NUMBER : PUNCTUATED_NUMBER);
   const checkbox = consumePrefix(CHECKBOX);
+  const bracketedTitle = BRACKETED_SECTION.exec(text.trim())?.[1];
 
   let rank: number = RANK.plain;
-  if (bullet) rank = RANK.bullet;
-  else if (sectionMark) rank = RANK.section;
+  if (bullet) rank = LARGE_BULLET.test(bullet[0]) ? RANK.largeBullet : RANK.bullet;
+  // Apple Notes replaces the bullet of a checked item with a check mark, and keeps the tab after it.
+  else if (checkbox?.[0].includes('\t')) rank = RANK.bullet;
+  else if (sectionMark || bracketedTitle) rank = RANK.section;
   else if (number) rank = number[1] === undefined ? RANK.number : splitNumber(number[1]).length;
 
   return {
@@ -90,11 +96,11 @@ export function parseNoteLine(text: string, lineNumber: number, outlineNumbers: 
     headingLevel: heading?.[1]?.length ?? null,
     rank,
     isChecked: checkbox?.[1] !== undefined,
-    title: normalizeLine(remainingText),
+    title: normalizeLine(bracketedTitle ?? remainingText),
   };
 }
 
-/** True if the line's first tab-separated cell begins with a bullet or a punctuated number. */
-export function startsWithListMarker(line: string): boolean {
-  return [BULLET, CHECKBOX, PUNCTUATED_NUMBER].some((pattern) => pattern.test(line.trimStart()));
+/** Returns the trimmed `line` without its leading bullet, punctuated number and checkbox. */
+export function removeListMarker(line: string): string {
+  return line.replace(BULLET, '').replace(PUNCTUATED_NUMBER, '').replace(CHECKBOX, '');
 }

@@ -1,3 +1,4 @@
+import type { EpochDay } from '@/domain/dates';
 import type { TaskFields } from '@/domain/schemas';
 
 /** One task that the text describes. */
@@ -33,6 +34,7 @@ export type OutlineWarningCode =
   | 'ignoredColumns'
   | 'startDatesOnly'
   | 'endDatesOnly'
+  | 'wrongWeekdays'
   | 'flattenedLines'
   | 'datesInTitles'
   | 'derivedStatuses';
@@ -44,17 +46,34 @@ export interface OutlineWarning {
   subjects: readonly (string | number)[];
 }
 
+/** Asks which date `cell` means. The answer gives the year and the order of every incomplete date in the sheet. */
+export interface DateQuestion {
+  cell: string;
+  /** As YYYY-MM-DD. */
+  options: readonly string[];
+  /** One of `options`, or null while the question is unanswered. */
+  selectedDate: string | null;
+}
+
+export interface DateChoice {
+  /** The years around it are offered. */
+  today: EpochDay;
+  /** The answer to the DateQuestion. It has no effect unless it is one of the current options. */
+  selectedDate: string | null;
+}
+
+export interface OutlineOptions {
+  /** Without it, an incomplete date is an error and there is no DateQuestion. */
+  dateChoice?: DateChoice;
+  /** True to read the caption of a sheet without a header as a task. */
+  includesCaption?: boolean;
+}
+
 export interface Outline {
   entries: OutlineEntry[];
   errors: OutlineError[];
   warnings: OutlineWarning[];
-}
-
-/** Returns no warning if `subjects` is empty. */
-export function createWarnings(code: OutlineWarningCode, subjects: OutlineWarning['subjects']): OutlineWarning[] {
-  return subjects.length > 0 ? [{ code, subjects }] : [];
-}
-
-export function listLineNumbers(lines: readonly { lineNumber: number }[]): number[] {
-  return [...new Set(lines.map((line) => line.lineNumber))];
+  dateQuestion?: DateQuestion;
+  /** Set if the first row of a sheet without a header appears to name the sheet. */
+  captionLineNumber?: number;
 }

@@ -4,30 +4,30 @@ import { deriveParentStatus } from '@/domain/status';
 import { countCharacters } from '@/domain/text';
 
 import { containsDate } from './date-text';
+import { splitLines } from './outline-lines';
 import { groupEntries } from './outline-tasks';
-import {
-  createWarnings,
-  listLineNumbers,
-  type Outline,
-  type OutlineEntry,
-  type OutlineError,
-  type OutlineErrorCode,
-} from './outline-types';
+import type { Outline, OutlineEntry, OutlineError, OutlineErrorCode, OutlineOptions } from './outline-types';
 import { readNote } from './read-note';
 import { readSheet } from './read-sheet';
-import { detectDelimiter } from './sheet-rows';
+import { detectDelimiter } from './sheet-delimiter';
+import { createLineWarnings } from './warnings';
 
 export interface ParsedOutline extends Outline {
   /** If set, the text was not read. */
   exceededLimit?: 'length' | 'lineCount';
 }
 
-const LINE_BREAKS = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
-/** Zero-width spaces, direction marks, the byte order mark and control characters other than whitespace. */
-const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u200B\u200E\u200F\u2060\uFEFF]/g;
-const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
-const CODE_FENCES = /^```\w*$/gm;
 const EMPTY_OUTLINE: Outline = { entries: [], errors: [], warnings: [] };
+const MARKDOWN_BOLD = /^\*\*([^*\s][^*]*)\*\*$/;
+const MARKDOWN_LINK = /^\[([^[\]\s][^[\]]*)\]\((\w+:\/\/\S+)\)$/;
+
+/** Notion copies a bold title as `**title**` and a page as `[title](address)`. The address moves to the memo. */
+function unwrapMarkdownTitle(entry: OutlineEntry): OutlineEntry {
+  const plainTitle = entry.fields.title.replace(MARKDOWN_BOLD, '$1');
+  const [, title = plainTitle, address] = MARKDOWN_LINK.exec(plainTitle) ?? [];
+  const memo = [entry.fields.memo, address].filter(Boolean).join('\n');
+  return { ...entry, fields: { ...entry.fields, title: title.trim(), memo } };
+}
 
 function validateEntry({ lineNumber, fields }: OutlineEntry): OutlineError[] {
   const fieldErrors = findFieldErrors(taskFieldsSchema, fields);
@@ -46,50 +46,35 @@ function listParentsWithDerivedStatus(entries: readonly OutlineEntry[]): Outline
   });
 }
 
+function hasDateOnlyInTitle({ fields }: OutlineEntry): boolean {
+  return fields.startDate === null && fields.endDate === null && containsDate(fields.title);
+}
+
 /** Reads a note or spreadsheet rows. It never throws: whatever it cannot read is in `errors` or `warnings`. */
-export function parseOutline(text: string): ParsedOutline {
+export function parseOutline(text: string, options: OutlineOptions = {}): ParsedOutline {
   if (countCharacters(text) > MAX_OUTLINE_LENGTH) return { ...EMPTY_OUTLINE, exceededLimit: 'length' };
-  const lines = text
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(NO_BREAK_SPACES, ' ')
-    .replace(CODE_FENCES, '')
-    .split(LINE_BREAKS);
+  const lines = splitLines(text);
   const filledLineCount = lines.filter((line) => line.trim() !== '').length;
   if (filledLineCount > MAX_OUTLINE_LINE_COUNT) return { ...EMPTY_OUTLINE, exceededLimit: 'lineCount' };
 
   const delimiter = detectDelimiter(lines);
-  const { entries, errors, warnings } = delimiter === null ? readNote(lines) : readSheet(lines, delimiter);
-  const undatedEntries = entries.filter(({ fields }) => fields.startDate === null && fields.endDate === null);
+  const outline = delimiter === null ? readNote(lines) : readSheet(lines, delimiter, options);
+  const entries = outline.entries.map(unwrapMarkdownTitle);
+  const errors = [...outline.errors, ...entries.flatMap(validateEntry)];
+  const flattenedEntries = entries.filter((entry) => entry.depth > 1);
   return {
+    ...outline,
     entries,
-    errors: [...errors, ...entries.flatMap(validateEntry)].sort((left, right) => left.lineNumber - right.lineNumber),
+    errors: errors.sort((left, right) => left.lineNumber - right.lineNumber),
     warnings: [
-      ...warnings,
-      ...createWarnings('flattenedLines', listLineNumbers(entries.filter((entry) => entry.depth > 1))),
-      ...createWarnings(
-        'datesInTitles',
-        listLineNumbers(undatedEntries.filter(({ fields }) => containsDate(fields.title))),
-      ),
-      ...createWarnings('derivedStatuses', listLineNumbers(listParentsWithDerivedStatus(entries))),
+      ...outline.warnings,
+      ...createLineWarnings('flattenedLines', flattenedEntries),
+      ...createLineWarnings('datesInTitles', entries.filter(hasDateOnlyInTitle)),
+      ...createLineWarnings('derivedStatuses', listParentsWithDerivedStatus(entries)),
     ],
   };
 }
 
 export function canAddOutline({ entries, errors }: Outline): boolean {
   return entries.length > 0 && errors.length === 0;
-}
-
-export interface TextRange {
-  start: number;
-  end: number;
-}
-
-/** Returns the UTF-16 offsets in `text` of the error's value, or the start of its line if the value is not found there. */
-export function findErrorRange(text: string, { lineNumber, value }: OutlineError): TextRange {
-  const lineBreaks = [...text.matchAll(LINE_BREAKS)];
-  const previousBreak = lineBreaks[lineNumber - 2];
-  const lineStart = previousBreak ? previousBreak.index + previousBreak[0].length : 0;
-  const valueIndex = text.slice(lineStart, lineBreaks[lineNumber - 1]?.index).indexOf(value);
-  if (valueIndex === -1) return { start: lineStart, end: lineStart };
-  return { start: lineStart + valueIndex, end: lineStart + valueIndex + value.length };
 }

@@ -3,7 +3,8 @@ import { DEFAULT_TASK_FIELDS } from '@/domain/task-rules';
 import { parseColumnName } from './keywords';
 import { assignDepths, MIN_INDENT_STEP } from './nesting';
 import { findOutlineNumbers, type NoteLine, parseNoteLine, RANK } from './note-markers';
-import { createWarnings, listLineNumbers, type Outline, type OutlineEntry } from './outline-types';
+import type { Outline, OutlineEntry } from './outline-types';
+import { createLineWarnings } from './warnings';
 
 type NestedLine = NoteLine & { depth: number };
 
@@ -35,7 +36,7 @@ function nestLines(lines: readonly NoteLine[]): NestedLine[] {
 /** True if the first line names a single column, or names a note that has two levels without it. */
 function startsWithCaption([firstLine, ...otherLines]: readonly NestedLine[]): boolean {
   const [secondLine] = otherLines;
-  if (!firstLine || !secondLine || firstLine.rank !== RANK.plain || firstLine.isChecked) return false;
+  if (!firstLine || !secondLine || firstLine.rank > RANK.plain || firstLine.isChecked) return false;
   if (secondLine.depth === 0) return parseColumnName(firstLine.title) === 'title';
   const isSameKind =
     firstLine.headingLevel === null ? secondLine.indent === firstLine.indent : secondLine.headingLevel !== null;
@@ -62,6 +63,6 @@ export function readNote(textLines: readonly string[]): Outline {
   return {
     entries: nestLines(taskLines.slice(captionLines.length)).map(toEntry),
     errors: [],
-    warnings: createWarnings('ignoredLines', listLineNumbers([...captionLines, ...ruleLines])),
+    warnings: createLineWarnings('ignoredLines', [...captionLines, ...ruleLines]),
   };
 }

@@ -1,13 +1,15 @@
-import { parseDateText } from './date-text';
+import { splitDateRange } from './date-text';
+import { type DateCells, type DatesByCell, resolveDates } from './incomplete-dates';
 import { hasNoValue, parseStatusText } from './keywords';
-import {
-  createWarnings,
-  listLineNumbers,
-  type Outline,
-  type OutlineError,
-  type OutlineErrorCode,
-  type OutlineWarning,
+import type {
+  DateChoice,
+  Outline,
+  OutlineError,
+  OutlineErrorCode,
+  OutlineOptions,
+  OutlineWarning,
 } from './outline-types';
+import { startsWithCaption } from './sheet-caption';
 import {
   findHeaderRow,
   inferColumns,
@@ -18,32 +20,49 @@ import {
 } from './sheet-columns';
 import { nestRows, type TaskRow } from './sheet-levels';
 import { alignIndentedRows, getCell, type SheetRow, splitRows } from './sheet-rows';
+import { createLineWarnings, createWarnings } from './warnings';
+
+type ParsedRow = TaskRow & { errors: OutlineError[]; hasWrongWeekday: boolean };
+
+/** A dash in the subtask column means that the row has no subtask. */
+const DASH_ONLY = /^[-–—―－]$/;
+
+/** A range such as "4/1〜4/10" gives both dates, if the row's other date cell is empty. */
+function getDateCells(row: SheetRow, columns: SheetColumns): DateCells {
+  const [start = '', end = ''] = [columns.start, columns.end]
+    .map((column) => getCell(row, column))
+    .map((cell) => (hasNoValue(cell) ? '' : cell));
+  return (start === '' || end === '' ? splitDateRange(start || end) : null) ?? [start, end];
+}
 
 /** A cell with an error is read as empty, so that the preview can still show its row. */
-function readRow(row: SheetRow, columns: SheetColumns): TaskRow & { errors: OutlineError[] } {
+function parseRow(row: SheetRow, columns: SheetColumns, dates: DatesByCell): ParsedRow {
   const errors: OutlineError[] = [];
   function addError(code: OutlineErrorCode, value: string): void {
     errors.push({ code, lineNumber: row.lineNumber, value });
   }
 
-  function readDate(cell: string): string | null {
-    if (hasNoValue(cell)) return null;
-    const { date, error } = parseDateText(cell);
-    if (error) addError(error, cell);
-    return date ?? null;
-  }
-
-  const startDate = readDate(getCell(row, columns.start));
-  const endDate = readDate(getCell(row, columns.end));
+  const dateCells = getDateCells(row, columns);
+  const [startDate = null, endDate = null] = dateCells.map((cell) => {
+    const result = dates.get(cell);
+    if (result?.error) addError(result.error, cell);
+    return result?.date;
+  });
   const statusCell = getCell(row, columns.status);
   const status = hasNoValue(statusCell) ? 'notStarted' : parseStatusText(statusCell);
   if (!status) addError('unknownStatus', statusCell);
   const memo = columns.memo === undefined ? '' : (row.rawCells[columns.memo] ?? '').trim();
 
-  // A dash in the subtask column means that the row has no subtask.
-  const titles = listTitleColumns(columns).map((column) => getCell(row, column).replace(/^[-–—―－]$/, ''));
+  const titles = listTitleColumns(columns).map((column) => getCell(row, column).replace(DASH_ONLY, ''));
   if (!titles.some(Boolean) && (startDate ?? endDate) !== null) addError('missingTitle', row.cells.join(' ').trim());
-  return { ...row, titles, values: { startDate, endDate, status: status ?? 'notStarted', memo }, errors };
+  const values = { startDate, endDate, status: status ?? 'notStarted', memo };
+  return {
+    ...row,
+    titles,
+    values,
+    errors,
+    hasWrongWeekday: dateCells.some((cell) => dates.get(cell)?.hasWrongWeekday),
+  };
 }
 
 /** Names each column that has values but no role, by its header or else by its number. */
@@ -55,9 +74,11 @@ function listIgnoredColumns(rows: readonly SheetRow[], columns: SheetColumns, he
 }
 
 /** Without a header, nothing says whether a single date column holds start or end dates. */
-function createSingleDateWarnings({ start, end }: SheetColumns): OutlineWarning[] {
-  if (start !== undefined && end === undefined) return createWarnings('startDatesOnly', [start + 1]);
-  if (start === undefined && end !== undefined) return createWarnings('endDatesOnly', [end + 1]);
+function createSingleDateWarnings({ start, end }: SheetColumns, dateCells: readonly DateCells[]): OutlineWarning[] {
+  const hasStartDates = dateCells.some(([startCell]) => startCell !== '');
+  const hasEndDates = dateCells.some(([, endCell]) => endCell !== '');
+  if (start !== undefined && !hasEndDates) return createWarnings('startDatesOnly', [start + 1]);
+  if (end !== undefined && !hasStartDates) return createWarnings('endDatesOnly', [end + 1]);
   return [];
 }
 
@@ -66,25 +87,38 @@ function isBodyRow(row: SheetRow, header: SheetRow): boolean {
   return row.lineNumber > header.lineNumber && !repeatsHeader;
 }
 
-/** Reads rows whose cells are separated by `delimiter`. */
-export function readSheet(lines: readonly string[], delimiter: string): Outline {
-  const { rows, errors: quoteErrors } = splitRows(lines, delimiter);
-  const header = findHeaderRow(rows);
+function readRows(rows: readonly SheetRow[], header: SheetRow | undefined, dateChoice?: DateChoice): Outline {
   const bodyRows = header ? rows.filter((row) => isBodyRow(row, header)) : alignIndentedRows(rows);
   const columns = header ? mapHeaderColumns(header, bodyRows) : inferColumns(bodyRows);
+  const dateCells = bodyRows.map((row) => getDateCells(row, columns));
+  const { dates, question } = resolveDates(dateCells, dateChoice);
 
-  const readRows = bodyRows.map((row) => readRow(row, columns));
-  const taskRows = readRows.filter((row) => row.titles.some(Boolean));
-  const errors = [...readRows.flatMap((row) => row.errors), ...quoteErrors];
-  const usedLineNumbers = new Set(listLineNumbers([...taskRows, ...errors]));
+  const parsedRows = bodyRows.map((row) => parseRow(row, columns, dates));
+  const taskRows = parsedRows.filter((row) => row.titles.some(Boolean));
+  const errors = parsedRows.flatMap((row) => row.errors);
+  const usedLineNumbers = new Set([...taskRows, ...errors].map((item) => item.lineNumber));
   const ignoredRows = rows.filter((row) => row !== header && !usedLineNumbers.has(row.lineNumber));
+  const wrongWeekdayRows = taskRows.filter((row) => row.hasWrongWeekday);
   return {
     entries: nestRows(taskRows, columns),
     errors,
     warnings: [
-      ...createWarnings('ignoredLines', listLineNumbers(ignoredRows)),
+      ...createLineWarnings('ignoredLines', ignoredRows),
       ...createWarnings('ignoredColumns', listIgnoredColumns(bodyRows, columns, header)),
-      ...(header ? [] : createSingleDateWarnings(columns)),
+      ...(header ? [] : createSingleDateWarnings(columns, dateCells)),
+      ...createLineWarnings('wrongWeekdays', wrongWeekdayRows),
     ],
+    dateQuestion: question,
   };
+}
+
+/** Reads rows whose cells are separated by `delimiter`. */
+export function readSheet(lines: readonly string[], delimiter: string, options: OutlineOptions): Outline {
+  const { rows, errors: quoteErrors } = splitRows(lines, delimiter);
+  const header = findHeaderRow(rows);
+  const fullOutline = readRows(rows, header, options.dateChoice);
+  const caption = !header && startsWithCaption(rows, fullOutline.entries) ? rows[0] : undefined;
+  const skipsCaption = caption !== undefined && !options.includesCaption;
+  const outline = skipsCaption ? readRows(rows.slice(1), header, options.dateChoice) : fullOutline;
+  return { ...outline, errors: [...outline.errors, ...quoteErrors], captionLineNumber: caption?.lineNumber };
 }

@@ -1,11 +1,14 @@
-import { isDateText } from './date-text';
+import { isDateText, splitDateRange } from './date-text';
 import { type ColumnRole, hasNoValue, parseColumnName, parseStatusText } from './keywords';
-import { countColumnNames, getCell, MAX_HEADER_ROW_COUNT, type SheetRow } from './sheet-rows';
+import { countFilledCells, getCell, type SheetRow } from './sheet-rows';
 
 /** The index of the column for each role. */
 export type SheetColumns = Partial<Record<ColumnRole, number>>;
 
 type ColumnKind = 'empty' | 'number' | 'date' | 'status' | 'text';
+
+/** The header is searched for among this many rows that are not empty. */
+export const MAX_HEADER_ROW_COUNT = 20;
 
 /** From the outermost level to the innermost. */
 const TITLE_ROLES = ['parent', 'title', 'subtask'] as const;
@@ -27,23 +30,30 @@ export function listColumnValues(rows: readonly SheetRow[]): string[][] {
   return columnValues;
 }
 
+/** Counts the distinct kinds of column that `cells` names. A row with a date is never a header. */
+export function countColumnNames(cells: readonly string[]): number {
+  const filledCells = cells.filter(Boolean);
+  return filledCells.some(isDateText) ? 0 : new Set(filledCells.flatMap((cell) => parseColumnName(cell) ?? [])).size;
+}
+
 /** A header names two kinds of column. The first row with several cells is also one if it names the title column. */
 export function findHeaderRow(rows: readonly SheetRow[]): SheetRow | undefined {
-  const candidates = rows.slice(0, MAX_HEADER_ROW_COUNT).filter((row) => row.cells.filter(Boolean).length > 1);
-  const firstRow = candidates.slice(0, 1).find((row) => countColumnNames(row.cells) > 0);
-  const namesTitleColumn = firstRow?.cells.some((cell) => parseColumnName(cell) === 'title');
-  return candidates.find((row) => countColumnNames(row.cells) > 1) ?? (namesTitleColumn ? firstRow : undefined);
+  const candidates = rows.slice(0, MAX_HEADER_ROW_COUNT).filter((row) => countFilledCells(row) > 1);
+  const firstCells = candidates[0]?.cells ?? [];
+  const namesTitleColumn = countColumnNames(firstCells) > 0 && firstCells.map(parseColumnName).includes('title');
+  return candidates.find((row) => countColumnNames(row.cells) > 1) ?? (namesTitleColumn ? candidates[0] : undefined);
 }
 
 /** One date makes a later column a date column, so that its other cells are reported and never become titles. */
 function getColumnKind(values: readonly string[], isFirstColumn: boolean): ColumnKind {
-  const isMostly = (matches: (cell: string) => unknown): boolean => values.filter(matches).length >= values.length / 2;
+  const matchesHalf = (predicate: (cell: string) => unknown): boolean =>
+    values.filter(predicate).length >= values.length / 2;
   if (values.length === 0) return 'empty';
   const isNumeric = values.every((cell) => ROW_NUMBER.test(cell.normalize('NFKC')));
   if (isFirstColumn && isNumeric) return 'number';
-  if (isFirstColumn ? isMostly(isDateText) : values.some(isDateText)) return 'date';
+  if (isFirstColumn ? matchesHalf(isDateText) : values.some(isDateText)) return 'date';
   if (isNumeric) return 'number';
-  return isMostly(parseStatusText) ? 'status' : 'text';
+  return matchesHalf(parseStatusText) ? 'status' : 'text';
 }
 
 function listColumnKinds(rows: readonly SheetRow[]): ColumnKind[] {
@@ -65,6 +75,9 @@ export function mapHeaderColumns(header: SheetRow, rows: readonly SheetRow[]): S
     const hasEndDates = role === 'status' && rows.some((row) => isDateText(getCell(row, index)));
     if (role) columns[hasEndDates ? 'end' : role] ??= index;
   });
+  // A column of date ranges is found by its values, because "Period" and "期間" also head durations.
+  const rangeColumn = listColumnValues(rows).findIndex((values) => values.some(splitDateRange));
+  if (rangeColumn !== -1 && !Object.values(columns).includes(rangeColumn)) columns.start ??= rangeColumn;
   if (listTitleColumns(columns).length > 0) return columns;
 
   const title = findColumns(listColumnKinds(rows), 'text').find((index) => !Object.values(columns).includes(index));

@@ -2,9 +2,7 @@ import Papa from 'papaparse';
 
 import { normalizeLine } from '@/domain/text';
 
-import { isDateText, parseDateText } from './date-text';
-import { parseColumnName, parseStatusText } from './keywords';
-import { startsWithListMarker } from './note-markers';
+import { isDateText } from './date-text';
 import type { OutlineError } from './outline-types';
 
 export interface SheetRow {
@@ -16,50 +14,17 @@ export interface SheetRow {
   cells: readonly string[];
 }
 
-/** The header is searched for among this many rows that are not empty. */
-export const MAX_HEADER_ROW_COUNT = 20;
-
-/** CSV files and Markdown tables. These also occur in titles, so they need more evidence than a tab. */
-const OTHER_DELIMITERS = [',', ';', '|'];
 /** Google Sheets copies a cell such as `"Big" launch` without quoting it. */
 const CELL_WITH_LEADING_QUOTATION = /(^|\t)("[^"\t\n]+" *[^"\s,;|][^\t\n]*)/gm;
-const MARKDOWN_TABLE_RULE = /^(?::?-{3,}:?)?$/;
+const EMPTY_OR_MARKDOWN_RULE = /^(?::?-{3,}:?)?$/;
 
 /** Returns an empty string if the sheet has no such column or the row ends before it. */
 export function getCell(row: SheetRow, column: number | undefined): string {
   return column === undefined ? '' : (row.cells[column] ?? '');
 }
 
-/** Counts the distinct kinds of column that `cells` names. A row with a date is never a header. */
-export function countColumnNames(cells: readonly string[]): number {
-  const filledCells = cells.filter(Boolean);
-  return filledCells.some(isDateText) ? 0 : new Set(filledCells.flatMap((cell) => parseColumnName(cell) ?? [])).size;
-}
-
-/** A list item with a tab in it, as Word pastes them, is a row only if a date or status follows. */
-function isTabSeparatedRow(line: string): boolean {
-  const [, ...otherCells] = line.trim().split(/\t+/).map(normalizeLine);
-  if (!startsWithListMarker(line)) return otherCells.length > 0;
-  return otherCells.some((cell) => isDateText(cell) || parseStatusText(cell) !== undefined);
-}
-
-/** True if one of `lines` is a header above rows of several cells, or if each has at least three cells and one of those is a date. */
-function isTableWithDelimiter(lines: readonly string[], delimiter: string): boolean {
-  const rows = lines.map((line) => line.replaceAll('"', '').split(delimiter));
-  const headerIndex = rows.findIndex((cells) => countColumnNames(cells) > 1);
-  if (headerIndex !== -1) {
-    const bodyRows = rows.slice(headerIndex + 1);
-    return bodyRows.filter((cells) => cells.length > 1).length > bodyRows.length / 2;
-  }
-  return rows.every((cells) => cells.length > 2) && rows.flat().some((cell) => parseDateText(cell).date);
-}
-
-/** Returns null if the text is a note. */
-export function detectDelimiter(lines: readonly string[]): string | null {
-  const filledLines = lines.filter((line) => line.trim() !== '');
-  if (filledLines.some(isTabSeparatedRow)) return '\t';
-  const firstLines = filledLines.slice(0, MAX_HEADER_ROW_COUNT);
-  return OTHER_DELIMITERS.find((delimiter) => isTableWithDelimiter(firstLines, delimiter)) ?? null;
+export function countFilledCells(row: SheetRow): number {
+  return row.cells.filter(Boolean).length;
 }
 
 function quoteCell(_match: string, separator: string, cell: string): string {
@@ -76,7 +41,7 @@ export function splitRows(lines: readonly string[], delimiter: string): { rows: 
   let lineNumber = 1;
   for (const rawCells of data.slice(0, errors[0]?.row)) {
     const cells = rawCells.map(normalizeLine);
-    if (!cells.every((cell) => MARKDOWN_TABLE_RULE.test(cell))) rows.push({ lineNumber, rawCells, cells });
+    if (!cells.every((cell) => EMPTY_OR_MARKDOWN_RULE.test(cell))) rows.push({ lineNumber, rawCells, cells });
     lineNumber += rawCells.join('').split('\n').length;
   }
   if (errors.length === 0) return { rows, errors: [] };

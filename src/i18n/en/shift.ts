@@ -11,7 +11,6 @@ export const shift = {
   direction: 'Direction',
   directions: { earlier: 'Earlier', later: 'Later' },
   amount: 'Amount',
-  dayCount: (count: number) => formatCount(count, 'day'),
   otherAmount: 'Other',
   unit: 'Unit',
   units: { days: 'Days', weeks: 'Weeks' },

@@ -27,6 +27,12 @@ export const outline: typeof englishOutline = {
   sheetHelp:
     'タスク名（または親タスクとサブタスク）、開始日、終了日、ステータスの列をコピーします。見出し行はなくてもかまいません。',
   errorCount: (count) => `${formatNumber(count)}か所を修正してください`,
+  chooseDate: '日付を選んでください',
+  dateQuestion: (cell) => `「${cell}」はどの日付ですか？`,
+  dateQuestionHelp: 'ほかの日付も同じように読み取ります。',
+  resolvedRange: (range) => `全体の期間：${range}`,
+  captionFound: (lineNumber) => `${lineNumber}行目は表のタイトルのようです。`,
+  includeCaption: 'タスクとして追加する',
   errorLocation: (lineNumber, value) => `${lineNumber}行目：${value}`,
   selectErrorHint: 'アウトラインの該当箇所を選択します',
   errors: {
@@ -47,6 +53,7 @@ export const outline: typeof englishOutline = {
     ignoredColumns: (columns) => `${formatSubjects('列', columns)}は取り込みません。`,
     startDatesOnly: ([column]) => `${column}列目は開始日として読み取ります。見出し行を付けると変更できます。`,
     endDatesOnly: ([column]) => `${column}列目は終了日として読み取ります。見出し行を付けると変更できます。`,
+    wrongWeekdays: (lines) => `${formatSubjects('行', lines)}は日付と曜日が一致しません。`,
     flattenedLines: (lines) => `3階層目以降もサブタスクになります（${formatSubjects('行', lines)}）。`,
     datesInTitles: (lines) =>
       `${formatSubjects('行', lines)}の日付はタスク名に残ります。日付を設定するには、列を分けて貼り付けてください。`,

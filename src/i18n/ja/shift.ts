@@ -12,7 +12,6 @@ export const shift: typeof en.shift = {
   direction: '方向',
   directions: { earlier: '前倒し', later: '後ろ倒し' },
   amount: 'ずらす期間',
-  dayCount: (count) => `${formatNumber(count)}日`,
   otherAmount: 'その他',
   unit: '単位',
   units: { days: '日', weeks: '週間' },
