@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -12,6 +12,7 @@ const REPOSITORY_ROOT = join(__dirname, '../..');
 const PREBUILD_TIMEOUT_MS = 180_000;
 const ANDROID_MAIN = 'android/app/src/main';
 const FONT_NAMES = [...new Set(Object.values(FONT_FAMILIES).flatMap(Object.values)), ICON_FONT_FAMILY];
+const IMAGE_NAMES = readdirSync(join(REPOSITORY_ROOT, 'assets')).filter((name) => name.endsWith('.png'));
 
 let outputDirectory;
 
@@ -67,8 +68,12 @@ function readPostScriptName(fontPath) {
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(join(tmpdir(), 'nidan-prebuild-'));
-  for (const path of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+  for (const path of ['app.config.ts', 'package.json', 'plugins']) {
     cpSync(join(REPOSITORY_ROOT, path), join(outputDirectory, path), { recursive: true });
+  }
+  // Resizing the real images would take more than half of the prebuild's time, and no test reads the resulting pixels.
+  for (const name of IMAGE_NAMES) {
+    cpSync(join(__dirname, '../fixtures/small-icon.png'), join(outputDirectory, 'assets', name));
   }
   symlinkSync(join(REPOSITORY_ROOT, 'node_modules'), join(outputDirectory, 'node_modules'), 'junction');
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
@@ -79,6 +84,12 @@ beforeAll(() => {
 }, PREBUILD_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+test.each(IMAGE_NAMES)('%s is a PNG of 1,024 × 1,024 pixels', (name) => {
+  const png = readFileSync(join(REPOSITORY_ROOT, 'assets', name));
+  const header = { type: png.toString('ascii', 12, 16), width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
+  expect(header).toEqual({ type: 'IHDR', width: 1024, height: 1024 });
+});
 
 describe('the generated Android project', () => {
   test('has the name, application id and version', () => {
