@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { App } from '@/App';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { advanceTime, enterText, press } from '../support/app';
+import { advanceTime, enterText, press, TABLET_PORTRAIT } from '../support/app';
 import {
   DAY_WIDTH,
   dragBar,
@@ -14,6 +14,7 @@ import {
   longPressAt,
   openChart,
   readDates,
+  rotateChart,
   ROW_HEIGHT,
   scrollChartBy,
   selectScale,
@@ -82,6 +83,18 @@ describe('moving', () => {
     await finger.moveBy(2 * DAY_WIDTH);
 
     await finger.cancel();
+
+    expect(queryLiftedBar()).toBeNull();
+    expect(services.keyValueStore.writes).toEqual([]);
+  });
+
+  test('a rotation cancels the drag', async () => {
+    const services = await launchChart(plan);
+    const finger = await liftBar(plan.ids.Sketch);
+    await finger.moveBy(2 * DAY_WIDTH);
+
+    await rotateChart(TABLET_PORTRAIT);
+    await finger.drop();
 
     expect(queryLiftedBar()).toBeNull();
     expect(services.keyValueStore.writes).toEqual([]);

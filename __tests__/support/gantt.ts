@@ -87,7 +87,7 @@ export function getViewportWidth() {
   return getStyle(screen.getByTestId('gantt-chart')).width - getTitleWidth();
 }
 
-/** Returns the nearest ancestor, or `element` itself, that is placed by `left`. */
+/** Returns the nearest ancestor, or `element` itself, that is positioned by `left`. */
 function findPositionedElement(element) {
   const isPositioned = typeof element.type === 'string' && getStyle(element)?.left !== undefined;
   return isPositioned ? element : findPositionedElement(element.parent);

@@ -32,12 +32,17 @@ describe('layout', () => {
   test.each([
     ['fits', createRange(30, 49), 'inside'],
     ['does not fit', createRange(30, 32), 'after'],
-    ['has no room before the end of the timeline', createRange(95, 97), 'before'],
     ['fits the visible part', createRange(0, 49), 'inside'],
     ['fits only the hidden part', createRange(0, 20), 'after'],
-    ['belongs to an off-screen bar', createRange(0, 19), 'none'],
+    ['belongs to a bar left of the viewport', createRange(0, 19), 'none'],
+    ['belongs to a bar right of the viewport', createRange(61, 79), 'inside'],
+    ['would precede a bar right of the viewport', createRange(95, 97), 'none'],
   ])('the placement of a title that %s', (_, range, expectedPlacement) => {
-    expect(getLabelPlacement(timeline, range, createRange(20, 99), 100)).toBe(expectedPlacement);
+    expect(getLabelPlacement(timeline, range, createRange(20, 60), 100)).toBe(expectedPlacement);
+  });
+
+  test('a title precedes a bar at the end of the timeline', () => {
+    expect(getLabelPlacement(timeline, createRange(95, 97), createRange(20, 99), 100)).toBe('before');
   });
 
   test('only a bar whose start is scrolled away has a pinned width', () => {

@@ -5,7 +5,14 @@ import { MAX_DAY, MIN_DAY, toDayRange, toEpochDay, toIsoDate } from '@/domain/da
 import { listDaysOff } from '@/domain/gantt/days-off';
 import { getMountedDays, getMountedRows } from '@/domain/gantt/mounted-window';
 import { getDayOfMonth, getHeaderUnits, getPeriod, listPeriods } from '@/domain/gantt/periods';
-import { createTimeline, getDaysInSpan, getDayX, getNextScale, getSpan } from '@/domain/gantt/timeline';
+import {
+  createTimeline,
+  getDaysInSpan,
+  getDayX,
+  getFirstWholeWeek,
+  getNextScale,
+  getSpan,
+} from '@/domain/gantt/timeline';
 
 const VIEWPORT_WIDTH = 854;
 const WEEK_WIDTH = 84;
@@ -62,6 +69,15 @@ test('a month in Week starts within its week column', () => {
   const timeline = createScaledTimeline('week', week);
   const [, october] = listPeriods(week, 'month');
   expect(getDayX(timeline, october.startDay) - getDayX(timeline, week.startDay)).toBeCloseTo((3 / 7) * WEEK_WIDTH);
+});
+
+test.each([
+  [0, '2026-04-27'],
+  [1, '2026-05-04'],
+])('from %d points into Monday, April 27, the first whole week starts on %s', (distance, expectedDate) => {
+  const timeline = createScaledTimeline('week', null);
+  const x = getDayX(timeline, toEpochDay('2026-04-27')) + distance;
+  expect(toIsoDate(getFirstWholeWeek(timeline, x).startDay)).toBe(expectedDate);
 });
 
 test('Fit contains every range within the viewport', () => {

@@ -4,8 +4,9 @@ import { getBarSpan, getCompletedWidth } from '@/domain/gantt/bar-layout';
 
 import type { ChartLayout } from './chart-layout';
 import { ChartBar } from './ChartBar';
-import type { PositionedBar } from './positioned-bars';
+import { getBarLabel, type PositionedBar } from './positioned-bars';
 import type { RowHandlers } from './row-handlers';
+import { useMountedDays, useViewport } from './TimelineProvider';
 
 interface BarLayerProps extends RowHandlers {
   bars: readonly PositionedBar[];
@@ -14,10 +15,14 @@ interface BarLayerProps extends RowHandlers {
 
 /** Bars are clipped to the mounted days, because a view that spans years is costly to draw. */
 export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProps): ReactNode {
-  const { timeline, mountedDays, rowScale } = layout;
-  return bars.map(({ row, top, range, labelPlacement, pinnedWidth, isLifted }) => {
+  const { timeline, rowScale } = layout;
+  const { visibleDays } = useViewport();
+  const mountedDays = useMountedDays();
+  return bars.map((bar) => {
+    const { row, top, range, isLifted } = bar;
     const span = getBarSpan(timeline, range, mountedDays);
     if (!span) return null;
+    const { placement, pinnedWidth } = getBarLabel(bar, layout, visibleDays);
     const completedRatio = row.progress ? row.progress.completedCount / row.progress.leafCount : 0;
     return (
       <ChartBar
@@ -28,7 +33,7 @@ export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProp
         width={span.width}
         completedWidth={getCompletedWidth(timeline, range, span, completedRatio)}
         rowScale={rowScale}
-        labelPlacement={labelPlacement}
+        labelPlacement={placement}
         isContentPinned={pinnedWidth > 0}
         isLifted={isLifted}
         onOpenRow={onOpenRow}

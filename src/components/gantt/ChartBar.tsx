@@ -42,7 +42,7 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
   const labelInset = padding + width + OUTSIDE_LABEL_GAP;
   const dates = row.range ? strings.dates.formatRange(row.range) : strings.common.noDates;
   const content = labelPlacement === 'inside' ? 'iconAndTitle' : 'icon';
-  const hasOutsideLabel = !isLifted && (labelPlacement === 'before' || labelPlacement === 'after');
+  const hasOutsideLabel = labelPlacement === 'before' || labelPlacement === 'after';
 
   return (
     <Touchable

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { isResizable } from '@/domain/gantt/drag';
-import type { IndexRange } from '@/domain/gantt/mounted-window';
+import { getMountedRows } from '@/domain/gantt/mounted-window';
 import type { ChartRow, ItemRow } from '@/domain/gantt/rows';
 
 import { BarLayer } from './BarLayer';
@@ -23,9 +23,8 @@ import { TitleRow } from './TitleRow';
 import type { BarDrag } from './use-bar-drag';
 import { useLiftGesture, usePinchGesture } from './use-chart-gestures';
 import type { RowScroll } from './use-row-scroll';
-import type { TimelineScroll } from './use-timeline-scroll';
 
-export interface ChartContentProps extends RowHandlers {
+export interface ChartRowsProps extends RowHandlers {
   rows: readonly ChartRow[];
   isRowExpanded: (rowId: string) => boolean;
   /** Rows are memoized, so it must keep its identity between renders. */
@@ -35,10 +34,8 @@ export interface ChartContentProps extends RowHandlers {
   bottomInset?: number;
 }
 
-interface ChartBodyProps extends ChartContentProps {
+interface ChartBodyProps extends ChartRowsProps {
   layout: ChartLayout;
-  mountedRange: IndexRange;
-  timelineScroll: TimelineScroll;
   rowScroll: RowScroll;
   barDrag: BarDrag;
   onPinchStep: (isZoomingIn: boolean, focalX: number) => void;
@@ -49,12 +46,10 @@ interface ChartBodyProps extends ChartContentProps {
  * titles and bars aligned. From back to front: titles, the scrolling timeline, and what stays fixed above it.
  */
 export function ChartBody(props: ChartBodyProps): ReactElement {
-  const { rows, layout, mountedRange, timelineScroll, rowScroll, barDrag, highlightedRowId, bottomInset = 0 } = props;
+  const { rows, layout, rowScroll, barDrag, highlightedRowId, bottomInset = 0 } = props;
   const { isRowExpanded, onSetRowExpanded, onOpenRow, onCommitDrag, onPinchStep } = props;
-  const { timeline, titleWidth, viewportWidth, rowHeight, rowScale, mountedDays } = layout;
-  const { startIndex, endIndex } = mountedRange;
-  const { scrollRef: timelineRef, onScroll: onTimelineScroll, scrollX, offset, scrollToDay } = timelineScroll;
-  const { scrollRef: rowsRef, onScroll: onRowsScroll, scrollY } = rowScroll;
+  const { titleWidth, viewportHeight, rowHeight, isMeasured } = layout;
+  const { scrollRef, onScroll, scrollY, firstIndex } = rowScroll;
   const { tracker, activeDrag, selectedRowId, clearSelection } = barDrag;
 
   function openRow(row: ItemRow): void {
@@ -62,22 +57,21 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
     onOpenRow(row);
   }
 
+  const visibleCount = Math.ceil(viewportHeight / rowHeight);
+  const { startIndex, endIndex } = getMountedRows({ firstIndex, visibleCount, rowCount: rows.length }, isMeasured);
   const mountedRows = rows.slice(startIndex, endIndex);
   const liftGesture = useLiftGesture({
     isEnabled: onCommitDrag !== undefined,
     mountedRows,
     firstMountedIndex: startIndex,
-    timeline,
-    titleWidth,
-    rowHeight,
-    scrollX,
+    layout,
     scrollY,
     tracker,
   });
   const pinchGesture = usePinchGesture(onPinchStep);
 
   const positionedRows = mountedRows.map((row, index) => ({ row, top: (startIndex + index) * rowHeight }));
-  const bars = positionBars(positionedRows, layout, activeDrag);
+  const bars = positionBars(positionedRows, activeDrag);
   const selectedBar = bars.find(({ row }) => row.id === selectedRowId);
   const section = positionedRows.find(({ row }) => row.kind === 'section');
 
@@ -85,9 +79,9 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
     <GestureDetector gesture={Gesture.Race(liftGesture, pinchGesture)}>
       <View collapsable={false} style={styles.body}>
         <Animated.ScrollView
-          ref={rowsRef}
+          ref={scrollRef}
           testID="gantt-rows"
-          onScroll={onRowsScroll}
+          onScroll={onScroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { minHeight: rows.length * rowHeight + bottomInset }]}
         >
@@ -108,22 +102,8 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                 />
               ),
           )}
-          <TimelineScrollView
-            key={timeline.width > viewportWidth ? `${timeline.originDay}:${timeline.width}` : 'fit'}
-            scrollRef={timelineRef}
-            onScroll={onTimelineScroll}
-            left={titleWidth}
-            contentWidth={timeline.width}
-            initialOffset={offset}
-          >
-            <ChartGrid
-              timeline={timeline}
-              startDay={mountedDays.startDay}
-              endDay={mountedDays.endDay}
-              top={startIndex * rowHeight}
-              height={(endIndex - startIndex) * rowHeight}
-              rowScale={rowScale}
-            />
+          <TimelineScrollView layout={layout}>
+            <ChartGrid layout={layout} top={startIndex * rowHeight} height={(endIndex - startIndex) * rowHeight} />
             {selectedRowId !== null && (
               <Pressable
                 testID="gantt-deselect"
@@ -133,7 +113,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                 style={StyleSheet.absoluteFill}
               />
             )}
-            <EdgeMarkerTargets bars={bars} layout={layout} scrollX={scrollX} onScrollToDay={scrollToDay} />
+            <EdgeMarkerTargets bars={bars} layout={layout} />
             <BarLayer bars={bars} layout={layout} onOpenRow={openRow} onCommitDrag={onCommitDrag} />
             {selectedBar && isResizable(selectedBar.row) && (
               <ResizeHandles
@@ -142,7 +122,6 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                 top={selectedBar.top}
                 layout={layout}
                 isDragging={activeDrag !== null}
-                scrollX={scrollX}
                 tracker={tracker}
                 liftGesture={liftGesture}
               />
@@ -163,7 +142,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
             />
           )}
         </Animated.ScrollView>
-        {activeDrag && <DragLabel activeDrag={activeDrag} layout={layout} scrollOffset={offset} />}
+        {activeDrag && <DragLabel activeDrag={activeDrag} layout={layout} />}
       </View>
     </GestureDetector>
   );

@@ -1,46 +1,46 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { EpochDay } from '@/domain/dates';
 import { listDaysOff } from '@/domain/gantt/days-off';
 import { getHeaderUnits, listPeriods } from '@/domain/gantt/periods';
-import { getDayX, getSpan, type Timeline } from '@/domain/gantt/timeline';
+import { getDayX, getSpan } from '@/domain/gantt/timeline';
 import { useAppState } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { withOpacity } from '@/theme/colors';
 import { BORDER_WIDTH } from '@/theme/metrics';
 
+import type { ChartLayout } from './chart-layout';
+import { useMountedDays } from './TimelineProvider';
+
 const WEEKEND_OPACITY = 0.04;
 const HOLIDAY_OPACITY = 0.09;
 
 interface ChartGridProps {
-  timeline: Timeline;
-  /** The mounted days. */
-  startDay: EpochDay;
-  endDay: EpochDay;
+  layout: ChartLayout;
   /** The mounted rows. */
   top: number;
   height: number;
-  rowScale: number;
 }
 
 /** Weekends, holidays, period lines and the today line, behind the bars. */
-export function ChartGrid({ timeline, startDay, endDay, top, height, rowScale }: ChartGridProps): ReactElement {
+export function ChartGrid({ layout, top, height }: ChartGridProps): ReactElement {
+  const { timeline, rowScale } = layout;
   const styles = useStyles();
+  const mountedDays = useMountedDays();
   const today = useAppState((state) => state.today);
   const showsHolidays = useAppState((state) => state.settings.showJapaneseHolidays);
   const gridUnit = getHeaderUnits(timeline.dayWidth / rowScale).grid;
-  const daysOff = gridUnit === 'week' ? listDaysOff({ startDay, endDay }, showsHolidays) : [];
+  const daysOff = gridUnit === 'week' ? listDaysOff(mountedDays, showsHolidays) : [];
 
   return (
     <View testID="gantt-grid" style={[styles.grid, { top, height }]}>
       {daysOff.map((run) => (
         <View key={run.startDay} style={[run.isHoliday ? styles.holiday : styles.weekend, getSpan(timeline, run)]} />
       ))}
-      {listPeriods({ startDay, endDay }, gridUnit).map((period) => (
+      {listPeriods(mountedDays, gridUnit).map((period) => (
         <View key={period.startDay} style={[styles.line, { left: getDayX(timeline, period.startDay) }]} />
       ))}
-      {today >= startDay && today <= endDay && (
+      {today >= mountedDays.startDay && today <= mountedDays.endDay && (
         <View
           testID="gantt-today-line"
           style={[styles.todayLine, { left: getDayX(timeline, today + 0.5) - BORDER_WIDTH.thick / 2 }]}

@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import type { ChartLayout } from './chart-layout';
+import { useViewport } from './TimelineProvider';
 import type { ActiveDrag } from './use-bar-drag';
 
 const LABEL_HEIGHT = 28;
@@ -18,15 +19,15 @@ const END_LABEL_OFFSET = 80;
 interface DragLabelProps {
   activeDrag: ActiveDrag;
   layout: ChartLayout;
-  scrollOffset: number;
 }
 
 /** The new dates and the difference, above the dragged bar. It lies outside both scroll views, so neither clips it. */
-export function DragLabel({ activeDrag, layout, scrollOffset }: DragLabelProps): ReactElement {
+export function DragLabel({ activeDrag, layout }: DragLabelProps): ReactElement {
   const { drag, dayCount, rowIndex, scrollY } = activeDrag;
   const { timeline, titleWidth, rowHeight, rowScale } = layout;
   const strings = useDictionary();
   const styles = useStyles();
+  const { offset } = useViewport();
   const range = getDraggedRange(drag, dayCount);
   const dates = strings.dates.formatRangeWithoutYear(range);
   const hasDifference = dayCount !== 0 && drag.mode !== 'schedule';
@@ -38,7 +39,7 @@ export function DragLabel({ activeDrag, layout, scrollOffset }: DragLabelProps):
 
   return (
     <View style={[styles.row, { top: rowIndex * rowHeight - scrollY - height, height }]}>
-      <View style={[styles.spacer, { width: titleWidth + Math.max(contentX - scrollOffset, 0) }]} />
+      <View style={[styles.spacer, { width: titleWidth + Math.max(contentX - offset, 0) }]} />
       <View style={styles.label}>
         <AppText variant="strongCaption" color="onAction" isScaleLimited numberOfLines={1}>
           {hasDifference ? strings.gantt.draggedDates(dates, dayCount) : dates}
@@ -53,6 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // It shrinks before the label would leave the chart.
   spacer: { flexShrink: 1 },
   label: {
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +11,8 @@ import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
 import { BarContent } from './BarShape';
 import type { ChartLayout } from './chart-layout';
-import type { PositionedBar } from './positioned-bars';
+import { getBarLabel, getBarMarker, type PositionedBar } from './positioned-bars';
+import { useViewport } from './TimelineProvider';
 
 export function formatMarkerDate({ day, hasYear }: EdgeMarker, { dates }: Dictionary): string {
   return hasYear ? dates.formatDate(day) : dates.formatMonthAndDay(day);
@@ -47,19 +48,31 @@ const PinnedLabel = memo(function PinnedLabel(
   );
 });
 
+interface EdgeLayerProps {
+  bars: readonly PositionedBar[];
+  layout: ChartLayout;
+}
+
+function EdgeLabels({ bars, layout }: EdgeLayerProps): ReactNode {
+  const { visibleDays } = useViewport();
+  return bars.map((bar) => {
+    const itemProps = { row: bar.row, top: bar.top, height: layout.rowHeight };
+    const marker = getBarMarker(bar, visibleDays);
+    if (marker) return <MarkerLabel key={bar.row.id} {...itemProps} {...marker} />;
+    const { placement, pinnedWidth } = getBarLabel(bar, layout, visibleDays);
+    if (pinnedWidth === 0) return null;
+    return <PinnedLabel key={bar.row.id} {...itemProps} width={pinnedWidth} hasTitle={placement === 'inside'} />;
+  });
+}
+
 /**
  * What stays at the viewport's edges: a marker for each off-screen bar, and the title of a bar whose start is scrolled
  * away. It lies above the horizontal scroll view, so it cannot lag behind a fling, and it takes no touches.
  */
-export function EdgeLayer({ bars, layout }: { bars: readonly PositionedBar[]; layout: ChartLayout }): ReactElement {
+export function EdgeLayer({ bars, layout }: EdgeLayerProps): ReactElement {
   return (
     <View aria-hidden style={[styles.layer, { left: layout.titleWidth }]}>
-      {bars.map(({ row, top, marker, labelPlacement, pinnedWidth, isLifted }) => {
-        const itemProps = { row, top, height: layout.rowHeight };
-        if (marker) return <MarkerLabel key={row.id} {...itemProps} {...marker} />;
-        if (isLifted || pinnedWidth === 0) return null;
-        return <PinnedLabel key={row.id} {...itemProps} width={pinnedWidth} hasTitle={labelPlacement === 'inside'} />;
-      })}
+      <EdgeLabels bars={bars} layout={layout} />
     </View>
   );
 }

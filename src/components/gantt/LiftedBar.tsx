@@ -10,6 +10,7 @@ import { BORDER_WIDTH } from '@/theme/metrics';
 import { BarShape } from './BarShape';
 import { BAR_HEIGHT, type ChartLayout } from './chart-layout';
 import { HANDLE_SIZE, HandleKnob } from './ResizeHandles';
+import { useMountedDays } from './TimelineProvider';
 import type { ActiveDrag } from './use-bar-drag';
 import type { DragTracker } from './use-drag-tracker';
 
@@ -22,9 +23,10 @@ interface LiftedBarProps {
 /** The copy of a bar that follows the finger on the UI thread. While it is mounted, the edges scroll the timeline. */
 export function LiftedBar({ activeDrag, layout, tracker }: LiftedBarProps): ReactElement {
   const { drag, dayCount, row, rowIndex } = activeDrag;
-  const { timeline, mountedDays, rowHeight, rowScale } = layout;
+  const { timeline, rowHeight, rowScale } = layout;
   const { dayOffset, scrollNearEdge } = tracker;
   const styles = useStyles();
+  const mountedDays = useMountedDays();
   useFrameCallback(scrollNearEdge);
 
   const spanStyle = useAnimatedStyle(() => {

@@ -8,7 +8,7 @@ import { useDictionary } from '@/hooks/use-app-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
-/** In a lower window the illustration would take the room of the rows below it. */
+/** In a shorter window the illustration would leave too little height for the rows below it. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 /** The chart's empty text, shown above the unscheduled tasks while none has dates. */

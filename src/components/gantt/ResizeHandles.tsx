@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import type { DayRange } from '@/domain/dates';
 import type { Drag } from '@/domain/gantt/drag';
@@ -10,6 +9,8 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import type { ChartLayout } from './chart-layout';
+import { useTimelineScrollContext } from './TimelineProvider';
+import { createDragPan } from './use-chart-gestures';
 import type { DragTracker } from './use-drag-tracker';
 
 export const HANDLE_SIZE = 14;
@@ -18,7 +19,7 @@ const MAX_INNER_TARGET_WIDTH = 14;
 /** Less than the distance at which a scroll view starts to scroll, so the handle gets the touch first. */
 const ACTIVATION_DISTANCE = 2;
 
-/** `left` and `right` place its edge within the parent. */
+/** `left` or `right` is its offset within the parent. */
 export function HandleKnob({ left, right }: { left?: number; right?: number }): ReactElement {
   const knobStyles = useKnobStyles();
   return <View style={[knobStyles.knob, { left, right }]} />;
@@ -31,36 +32,27 @@ interface ResizeHandlesProps {
   layout: ChartLayout;
   /** During a drag the lifted bar draws the knobs. The targets stay mounted, because one of them has the touch. */
   isDragging: boolean;
-  scrollX: SharedValue<number>;
   tracker: DragTracker;
   liftGesture: PanGesture;
 }
 
 function ResizeHandle(props: ResizeHandlesProps & { mode: 'resizeStart' | 'resizeEnd' }): ReactElement {
-  const { rowId, range, mode, top, layout, isDragging, scrollX, tracker, liftGesture } = props;
-  const { startDrag, updateDrag, endDrag } = tracker;
+  const { rowId, range, mode, top, layout, isDragging, tracker, liftGesture } = props;
+  const { scrollX } = useTimelineScrollContext();
+  const { startDrag } = tracker;
   const drag: Drag = { rowId, mode, range };
   const bar = getSpan(layout.timeline, range);
   const innerWidth = Math.min(MAX_INNER_TARGET_WIDTH, bar.width / 4);
   const edgeX = mode === 'resizeStart' ? bar.left : bar.left + bar.width;
   const left = mode === 'resizeStart' ? edgeX + innerWidth - TOUCH_TARGET_SIZE : edgeX - innerWidth;
 
-  const gesture = Gesture.Pan()
+  const gesture = createDragPan(tracker)
     .withTestId(`gantt-${mode}`)
-    .maxPointers(1)
     .minDistance(ACTIVATION_DISTANCE)
     .blocksExternalGesture(liftGesture)
     .onStart(({ x }) => {
       'worklet';
       startDrag(drag, left + x - scrollX.get());
-    })
-    .onUpdate(({ translationX }) => {
-      'worklet';
-      updateDrag(translationX);
-    })
-    .onEnd((_, isDropped) => {
-      'worklet';
-      endDrag(isDropped);
     });
 
   return (

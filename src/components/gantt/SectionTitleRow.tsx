@@ -61,7 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,
-
     borderColor: colors.divider,
     backgroundColor: colors.nested,
   },

@@ -1,4 +1,3 @@
-import type { DayRange } from '@/domain/dates';
 import type { ChartRow } from '@/domain/gantt/rows';
 import type { Timeline } from '@/domain/gantt/timeline';
 import { ICON_SIZE } from '@/theme/metrics';
@@ -24,17 +23,17 @@ interface TitleInsets {
 const WIDE_TITLE_INSETS: TitleInsets = { chevron: 9, chevronSize: ICON_SIZE.lg, title: 34, nestedTitle: 44, end: 12 };
 const NARROW_TITLE_INSETS: TitleInsets = { chevron: 1, chevronSize: ICON_SIZE.md, title: 20, nestedTitle: 26, end: 4 };
 
-/** The sizes and the scroll position that the chart's layers share. */
+/** The sizes that the chart's layers share. A scroll does not change them. */
 export interface ChartLayout {
   timeline: Timeline;
   titleWidth: number;
-  /** The width of the timeline's visible part. */
+  /** The size of the timeline's visible part. */
   viewportWidth: number;
+  viewportHeight: number;
   rowScale: number;
   rowHeight: number;
-  visibleDays: DayRange;
-  /** The visible days and their overscan. */
-  mountedDays: DayRange;
+  /** False before the first layout and while the tab is hidden. There is no overscan then, which shortens the first commit. */
+  isMeasured: boolean;
 }
 
 /** A mounted row and its y in the scrollable content. */

@@ -14,15 +14,18 @@ import { shiftRange } from '@/domain/shift';
 import type { ChartLayout, PositionedRow } from './chart-layout';
 import type { ActiveDrag } from './use-bar-drag';
 
+/** The bar of a mounted row. Nothing in it depends on the horizontal position. */
 export interface PositionedBar {
   row: ItemRow;
   top: number;
   range: DayRange;
-  labelPlacement: LabelPlacement;
+  isLifted: boolean;
+}
+
+interface BarLabel {
+  placement: LabelPlacement;
   /** Above 0 if the bar's icon and inner title stay at the viewport's left edge, in this width. */
   pinnedWidth: number;
-  marker: EdgeMarker | null;
-  isLifted: boolean;
 }
 
 /** The unfinished subtasks of a dragged parent follow it, a day at a time. */
@@ -32,22 +35,25 @@ function getDisplayedRange(row: ItemRow, range: DayRange, activeDrag: ActiveDrag
 }
 
 /** Lists the bars of `positionedRows`, on screen or not. */
-export function positionBars(
-  positionedRows: readonly PositionedRow[],
-  { timeline, visibleDays, viewportWidth, rowScale }: ChartLayout,
-  activeDrag: ActiveDrag | null,
-): PositionedBar[] {
-  return positionedRows.flatMap(({ row, top }): PositionedBar | [] => {
+export function positionBars(positionedRows: readonly PositionedRow[], activeDrag: ActiveDrag | null): PositionedBar[] {
+  return positionedRows.flatMap(({ row, top }) => {
     if (row.kind === 'section' || !row.range) return [];
-    const range = getDisplayedRange(row, row.range, activeDrag);
-    const isLifted = row === activeDrag?.row;
-    const bar = { row, top, range, isLifted, marker: isLifted ? null : getEdgeMarker(range, visibleDays) };
-    if (row.progress) return { ...bar, labelPlacement: 'none', pinnedWidth: 0 };
-    const pinnedWidth = Math.min(getPinnedWidth(timeline, range, visibleDays) ?? 0, viewportWidth);
-    return {
-      ...bar,
-      labelPlacement: getLabelPlacement(timeline, range, visibleDays, estimateTextWidth(row.title) * rowScale),
-      pinnedWidth: pinnedWidth >= BAR_ICON_SPACE ? pinnedWidth : 0,
-    };
+    return { row, top, range: getDisplayedRange(row, row.range, activeDrag), isLifted: row === activeDrag?.row };
   });
+}
+
+export function getBarMarker({ range, isLifted }: PositionedBar, visibleDays: DayRange): EdgeMarker | null {
+  return isLifted ? null : getEdgeMarker(range, visibleDays);
+}
+
+/** A summary bar has no label, and a lifted bar's label is on the copy that follows the finger. */
+export function getBarLabel(bar: PositionedBar, layout: ChartLayout, visibleDays: DayRange): BarLabel {
+  const { row, range, isLifted } = bar;
+  const { timeline, viewportWidth, rowScale } = layout;
+  if (row.progress || isLifted) return { placement: 'none', pinnedWidth: 0 };
+  const pinnedWidth = Math.min(getPinnedWidth(timeline, range, visibleDays) ?? 0, viewportWidth);
+  return {
+    placement: getLabelPlacement(timeline, range, visibleDays, estimateTextWidth(row.title) * rowScale),
+    pinnedWidth: pinnedWidth >= BAR_ICON_SPACE ? pinnedWidth : 0,
+  };
 }

@@ -1,13 +1,13 @@
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Drag } from '@/domain/gantt/drag';
 import type { ChartRow, ItemRow } from '@/domain/gantt/rows';
-import type { Timeline } from '@/domain/gantt/timeline';
 import { useServices } from '@/hooks/use-app-store';
 
+import type { ChartLayout } from './chart-layout';
 import { type DragTracker, useDragTracker } from './use-drag-tracker';
-import type { TimelineScroll } from './use-timeline-scroll';
 
 /** Writes the result of `drag`, and resolves when the write has succeeded or failed. */
 export type CommitDrag = (drag: Drag, dayCount: number) => Promise<unknown>;
@@ -23,10 +23,9 @@ export interface ActiveDrag {
   scrollY: number;
 }
 
-interface BarDragOptions extends Pick<TimelineScroll, 'scrollRef' | 'scrollX'> {
+interface BarDragOptions {
   rows: readonly ChartRow[];
-  timeline: Timeline;
-  viewportWidth: number;
+  layout: ChartLayout;
   scrollY: SharedValue<number>;
   onCommitDrag: CommitDrag | undefined;
 }
@@ -39,7 +38,9 @@ export interface BarDrag {
   clearSelection: () => void;
 }
 
-export function useBarDrag({ rows, scrollY, onCommitDrag, ...trackerOptions }: BarDragOptions): BarDrag {
+/** React's side of a drag: the lifted and the selected row, the haptics and the write. */
+export function useBarDrag({ rows, layout, scrollY, onCommitDrag }: BarDragOptions): BarDrag {
+  const { timeline, viewportWidth } = layout;
   const { haptics } = useServices();
   const [lastDrag, setLastDrag] = useState<ActiveDrag | null>(null);
   const [selectedRowId, setSelectedRowId] = useState<string | null>(null);
@@ -75,7 +76,14 @@ export function useBarDrag({ rows, scrollY, onCommitDrag, ...trackerOptions }: B
     void commitDrop(drag, dayCount);
   }
 
-  const tracker = useDragTracker({ ...trackerOptions, onStart, onSnap, onDrop, onCancel });
+  const tracker = useDragTracker({ timeline, viewportWidth, onStart, onSnap, onDrop, onCancel });
+
+  // A rotation, a resized window or another scale moves the days under the finger, which would count as dragged distance.
+  const cancelDrag = useEffectEvent(() => {
+    if (lastDrag) scheduleOnUI(tracker.endDrag, false);
+  });
+  useLayoutEffect(() => cancelDrag(), [timeline.originDay, timeline.width, viewportWidth]);
+
   // A successful write replaces the row, so the lifted bar leaves in the same commit that draws the new dates.
   const activeDrag = lastDrag && rows[lastDrag.rowIndex] === lastDrag.row ? lastDrag : null;
   return { tracker, activeDrag, selectedRowId, clearSelection: () => setSelectedRowId(null) };

@@ -5,9 +5,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { type Drag, findDrag, getDragTarget } from '@/domain/gantt/drag';
 import type { ChartRow } from '@/domain/gantt/rows';
-import type { Timeline } from '@/domain/gantt/timeline';
 import { DURATION, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
+import type { ChartLayout } from './chart-layout';
+import { useTimelineScrollContext } from './TimelineProvider';
 import type { DragTracker } from './use-drag-tracker';
 
 /** The factor by which the fingers must spread or close to step the scale. */
@@ -15,14 +16,25 @@ const PINCH_STEP_FACTOR = 1.3;
 /** On Android a scroll view would take the touch, and cancel the pinch, before the fingers have spread enough. */
 const ACTIVATES_PINCH_ON_TOUCH = Platform.OS === 'android';
 
+/** A one-finger pan that moves and ends the tracked drag. The caller adds its activation and `onStart`. */
+export function createDragPan({ updateDrag, endDrag }: DragTracker): PanGesture {
+  return Gesture.Pan()
+    .maxPointers(1)
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      updateDrag(translationX);
+    })
+    .onEnd((_, isDropped) => {
+      'worklet';
+      endDrag(isDropped);
+    });
+}
+
 interface LiftGestureOptions {
   isEnabled: boolean;
   mountedRows: readonly ChartRow[];
   firstMountedIndex: number;
-  timeline: Timeline;
-  titleWidth: number;
-  rowHeight: number;
-  scrollX: SharedValue<number>;
+  layout: ChartLayout;
   scrollY: SharedValue<number>;
   tracker: DragTracker;
 }
@@ -32,8 +44,10 @@ interface LiftGestureOptions {
  * pan, so a swipe scrolls. Once the pan is active, both platforms withhold the touch from the scroll views.
  */
 export function useLiftGesture(options: LiftGestureOptions): PanGesture {
-  const { isEnabled, mountedRows, firstMountedIndex, timeline, titleWidth, rowHeight, scrollX, scrollY } = options;
-  const { startDrag, updateDrag, endDrag } = options.tracker;
+  const { isEnabled, mountedRows, firstMountedIndex, layout, scrollY, tracker } = options;
+  const { timeline, titleWidth, rowHeight } = layout;
+  const { startDrag } = tracker;
+  const { scrollX } = useTimelineScrollContext();
   const targets = mountedRows.map(getDragTarget);
 
   const findDragAt = ({ x, y }: { x: number; y: number }): Drag | null => {
@@ -43,10 +57,9 @@ export function useLiftGesture(options: LiftGestureOptions): PanGesture {
     return findDrag(target, timeline, x - titleWidth + scrollX.get(), TOUCH_TARGET_SIZE);
   };
 
-  return Gesture.Pan()
+  return createDragPan(tracker)
     .withTestId('gantt-lift')
     .enabled(isEnabled)
-    .maxPointers(1)
     .activateAfterLongPress(DURATION.longPress)
     .onTouchesDown(({ changedTouches }, stateManager) => {
       'worklet';
@@ -57,14 +70,6 @@ export function useLiftGesture(options: LiftGestureOptions): PanGesture {
       'worklet';
       const drag = findDragAt(event);
       if (drag) startDrag(drag, event.x - titleWidth);
-    })
-    .onUpdate(({ translationX }) => {
-      'worklet';
-      updateDrag(translationX);
-    })
-    .onEnd((_, isDropped) => {
-      'worklet';
-      endDrag(isDropped);
     });
 }
 

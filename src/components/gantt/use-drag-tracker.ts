@@ -4,9 +4,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { type Drag, getAutoScrollSpeed, limitDayCount } from '@/domain/gantt/drag';
 import { clamp, type Timeline } from '@/domain/gantt/timeline';
 
-import type { TimelineScroll } from './use-timeline-scroll';
+import { useTimelineScrollContext } from './TimelineProvider';
 
-interface DragTrackerOptions extends Pick<TimelineScroll, 'scrollRef' | 'scrollX'> {
+interface DragTrackerOptions {
   timeline: Timeline;
   viewportWidth: number;
   onStart: (drag: Drag) => void;
@@ -34,7 +34,8 @@ interface TrackedDrag {
 
 /** Follows a dragging finger on the UI thread, and calls React only when the snapped day changes. */
 export function useDragTracker(options: DragTrackerOptions): DragTracker {
-  const { timeline, viewportWidth, scrollRef, scrollX, onStart, onSnap, onDrop, onCancel } = options;
+  const { timeline, viewportWidth, onStart, onSnap, onDrop, onCancel } = options;
+  const { scrollRef, scrollX } = useTimelineScrollContext();
   const trackedDrag = useSharedValue<TrackedDrag | null>(null);
   const lastTranslationX = useSharedValue(0);
   const dayOffset = useSharedValue(0);

@@ -23,17 +23,19 @@ export interface RowScroll {
 }
 
 export function useRowScroll(rowHeight: number): RowScroll {
-  const [firstIndex, setFirstIndex] = useState(0);
+  // In points, because a change of the system font size changes rowHeight and keeps the scroll offset.
+  const [steppedOffset, setSteppedOffset] = useState(0);
+  const stepHeight = ROW_STEP * rowHeight;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollY = useSharedValue(0);
 
-  const onScroll = useAnimatedScrollHandler<{ index?: number }>((event, reported) => {
+  const onScroll = useAnimatedScrollHandler<{ offset?: number }>((event, reported) => {
     'worklet';
     scrollY.set(event.contentOffset.y);
-    const index = Math.floor(event.contentOffset.y / rowHeight / ROW_STEP) * ROW_STEP;
-    if (index === reported.index) return;
-    reported.index = index;
-    scheduleOnRN(setFirstIndex, index);
+    const offset = Math.floor(event.contentOffset.y / stepHeight) * stepHeight;
+    if (offset === reported.offset) return;
+    reported.offset = offset;
+    scheduleOnRN(setSteppedOffset, offset);
   });
 
   function revealRow(rowIndex: number, uncoveredHeight: number): void {
@@ -43,5 +45,5 @@ export function useRowScroll(rowHeight: number): RowScroll {
     scrollRef.current?.scrollTo({ y: Math.max(rowTop - (uncoveredHeight - rowHeight) / 2, 0), animated: false });
   }
 
-  return { scrollRef, onScroll, scrollY, firstIndex, revealRow };
+  return { scrollRef, onScroll, scrollY, firstIndex: Math.round(steppedOffset / rowHeight), revealRow };
 }

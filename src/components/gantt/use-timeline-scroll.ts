@@ -10,41 +10,43 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { EpochDay } from '@/domain/dates';
+import type { DayRange, EpochDay } from '@/domain/dates';
+import { getOffscreenSide } from '@/domain/gantt/bar-layout';
 import {
   createAnchor,
   createDayAnchor,
   getDaysInSpan,
   getScrollOffset,
   type ScrollAnchor,
-  type Timeline,
 } from '@/domain/gantt/timeline';
+
+import type { ChartLayout } from './chart-layout';
 
 /** Beyond this many viewports a scroll jumps, because an animation would outrun the mounted days. */
 const MAX_ANIMATED_VIEWPORT_COUNT = 2;
 
-interface TimelineScrollOptions {
-  timeline: Timeline;
-  viewportWidth: number;
-  isMeasured: boolean;
-  initialAnchor: ScrollAnchor;
-}
-
+/** Keeps its identity during a scroll. */
 export interface TimelineScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onScroll: ScrollHandlerProcessed;
   /** The exact offset, on the UI thread. */
   scrollX: SharedValue<number>;
-  /** The offset as React knows it. It is updated only when a day enters or leaves the viewport. */
-  offset: number;
   scrollToDay: (day: EpochDay) => void;
+  /** Scrolls to the start of `range`, unless a part of it is visible. */
+  revealRange: (range: DayRange) => void;
   /** Keeps the day at `viewportX` in place, instead of the center, through the next change of scale. */
   anchorAt: (viewportX: number) => void;
 }
 
+interface TimelineScrollState {
+  timelineScroll: TimelineScroll;
+  /** The offset as React knows it. It is updated only when a day enters or leaves the viewport. */
+  offset: number;
+}
+
 /** Holds the horizontal position as a date, and restores it whenever the scale, the range or the width changes. */
-export function useTimelineScroll(options: TimelineScrollOptions): TimelineScroll {
-  const { timeline, viewportWidth, isMeasured, initialAnchor } = options;
+export function useTimelineScroll(layout: ChartLayout, initialAnchor: ScrollAnchor): TimelineScrollState {
+  const { timeline, viewportWidth, isMeasured } = layout;
   const [anchor, setAnchor] = useState(initialAnchor);
   const offset = getScrollOffset(timeline, viewportWidth, anchor);
   const isScrollable = timeline.width > viewportWidth;
@@ -83,14 +85,19 @@ export function useTimelineScroll(options: TimelineScrollOptions): TimelineScrol
     const dayAnchor = createDayAnchor(day);
     if (!isScrollable) return setAnchor(dayAnchor);
     const left = getScrollOffset(timeline, viewportWidth, dayAnchor);
-    const isNear = Math.abs(left - offset) <= MAX_ANIMATED_VIEWPORT_COUNT * viewportWidth;
+    const isNear = Math.abs(left - scrollX.get()) <= MAX_ANIMATED_VIEWPORT_COUNT * viewportWidth;
     if (isNear && !isMotionReduced) scrollRef.current?.scrollTo({ x: left, animated: true });
     else jumpTo(left);
+  }
+
+  function revealRange(range: DayRange): void {
+    const visibleDays = getDaysInSpan(timeline, { left: scrollX.get(), width: viewportWidth });
+    if (getOffscreenSide(range, visibleDays)) scrollToDay(range.startDay);
   }
 
   function anchorAt(viewportX: number): void {
     setAnchor(createAnchor(timeline, { left: scrollX.get(), width: viewportWidth }, viewportX / viewportWidth));
   }
 
-  return { scrollRef, onScroll, scrollX, offset, scrollToDay, anchorAt };
+  return { timelineScroll: { scrollRef, onScroll, scrollX, scrollToDay, revealRange, anchorAt }, offset };
 }

@@ -1,7 +1,7 @@
 import type { DayRange, EpochDay } from '@/domain/dates';
 
 import { getPeriod } from './periods';
-import { clipRange, getSpan, type Span, type Timeline } from './timeline';
+import { clamp, clipRange, getSpan, type Span, type Timeline } from './timeline';
 
 const MIN_BAR_WIDTH = 3;
 /** The space inside a bar that its padding and status icon take. */
@@ -50,7 +50,7 @@ export function getBarSpan(timeline: Timeline, range: DayRange, mountedDays: Day
 export function getCompletedWidth(timeline: Timeline, range: DayRange, span: Span, completedRatio: number): number {
   if (completedRatio === 1) return span.width;
   const { left, width } = getSpan(timeline, range);
-  return Math.min(Math.max(left + width * completedRatio - span.left, 0), span.width);
+  return clamp(left + width * completedRatio - span.left, 0, span.width);
 }
 
 export function getOffscreenSide(range: DayRange, visibleDays: DayRange): OffscreenSide | null {
@@ -75,13 +75,15 @@ export function getPinnedWidth(timeline: Timeline, range: DayRange, visibleDays:
   return isStartHidden ? (range.endDay - visibleDays.startDay) * timeline.dayWidth : null;
 }
 
+/** A label is `none` where it would reach from an off-screen bar into the viewport, over the bar's edge marker. */
 export function getLabelPlacement(
   timeline: Timeline,
   range: DayRange,
   visibleDays: DayRange,
   textWidth: number,
 ): LabelPlacement {
-  if (getOffscreenSide(range, visibleDays)) return 'none';
+  const offscreenSide = getOffscreenSide(range, visibleDays);
+  if (offscreenSide === 'left') return 'none';
 
   const { left, width } = getSpan(timeline, range);
   const innerWidth = (getPinnedWidth(timeline, range, visibleDays) ?? width) - BAR_ICON_SPACE;
@@ -89,5 +91,6 @@ export function getLabelPlacement(
 
   const spaceAfter = timeline.width - left - width;
   const outsideWidth = Math.min(textWidth, MAX_OUTSIDE_LABEL_WIDTH) + OUTSIDE_LABEL_GAP;
-  return spaceAfter >= outsideWidth || spaceAfter >= left ? 'after' : 'before';
+  if (spaceAfter >= outsideWidth || spaceAfter >= left) return 'after';
+  return offscreenSide === 'right' ? 'none' : 'before';
 }

@@ -17,7 +17,7 @@ export interface Drag {
   range: DayRange;
 }
 
-/** What a long press in a row can pick up. It is plain data, because the UI thread gets a copy. */
+/** What a long press in a row can drag. It is plain data, because the UI thread gets a copy. */
 interface DragTarget {
   rowId: string;
   /** Null for an undated task. */

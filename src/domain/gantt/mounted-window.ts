@@ -9,7 +9,7 @@ const X_STEP = 180;
 const X_OVERSCAN = 360;
 
 /** `endIndex` is exclusive. */
-export interface IndexRange {
+interface IndexRange {
   startIndex: number;
   endIndex: number;
 }

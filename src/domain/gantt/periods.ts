@@ -4,10 +4,11 @@ import { getFirstDayOfMonth, toMonthIndex } from '@/domain/months';
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12, fiveYears: 60, decade: 120, halfCentury: 600 };
 
 export type PeriodUnit = 'day' | 'week' | keyof typeof MONTH_COUNTS;
+export type UpperUnit = 'month' | 'year';
 
 /** The units of the header's two rows. The grid has a line at the start of each `grid` period. */
 interface HeaderUnits {
-  upper: 'month' | 'year' | null;
+  upper: UpperUnit | null;
   lower: PeriodUnit;
   grid: PeriodUnit;
 }

@@ -1,4 +1,4 @@
-import { countDays, type DayRange, type EpochDay, MAX_DAY, mergeRanges, MIN_DAY } from '@/domain/dates';
+import { countDays, DAYS_PER_WEEK, type DayRange, type EpochDay, MAX_DAY, mergeRanges, MIN_DAY } from '@/domain/dates';
 
 import { getPeriod } from './periods';
 
@@ -95,6 +95,11 @@ export function clipRange(range: DayRange, bounds: DayRange): DayRange | null {
 export function getDaysInSpan(timeline: Timeline, { left, width }: Span): DayRange {
   'worklet';
   return { startDay: Math.floor(getDayAt(timeline, left)), endDay: Math.ceil(getDayAt(timeline, left + width)) - 1 };
+}
+
+/** Returns the first week that starts at or after `x`. */
+export function getFirstWholeWeek(timeline: Timeline, x: number): DayRange {
+  return getPeriod(Math.ceil(getDayAt(timeline, x)) + DAYS_PER_WEEK - 1, 'week');
 }
 
 /** Returns the whole-point scroll offset that comes closest to `anchor`. */
