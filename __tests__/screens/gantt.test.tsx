@@ -51,21 +51,29 @@ test.each(['Sketch', 'Sketch, Not Started, May 1 – May 7, 2026'])('a tap on "%
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sketch');
 });
 
-test('a task with one date is a one-day bar, and one without dates is unscheduled', async () => {
+describe('subtasks with missing dates', () => {
   const subtasks = [
     { title: 'End', endDate: '2026-06-09' },
     { title: 'Start', startDate: '2026-06-01' },
     { title: 'Neither' },
   ];
   const partialPlan = createPlan([{ title: 'Design', subtasks }]);
-  await launchChart(partialPlan);
 
-  const { left, width } = getBarBox(partialPlan.ids.Design);
-  expect(width).toBe(9 * DAY_WIDTH);
-  expect(getBarBox(partialPlan.ids.Start)).toMatchObject({ left, width: DAY_WIDTH });
-  expect(getBarBox(partialPlan.ids.End)).toMatchObject({ left: left + 8 * DAY_WIDTH, width: DAY_WIDTH });
-  expect(getChart().getByText('Unscheduled · 1')).toBeOnTheScreen();
-  expect(getChart().getByRole('button', { name: 'Neither, Subtask of Design' })).toBeOnTheScreen();
+  test('one date makes a one-day bar, which its parent spans', async () => {
+    await launchChart(partialPlan);
+
+    const { left, width } = getBarBox(partialPlan.ids.Design);
+    expect(width).toBe(9 * DAY_WIDTH);
+    expect(getBarBox(partialPlan.ids.Start)).toMatchObject({ left, width: DAY_WIDTH });
+    expect(getBarBox(partialPlan.ids.End)).toMatchObject({ left: left + 8 * DAY_WIDTH, width: DAY_WIDTH });
+  });
+
+  test('no date makes an unscheduled row that names its parent', async () => {
+    await launchChart(partialPlan);
+
+    expect(getChart().getByText('Unscheduled · 1')).toBeOnTheScreen();
+    expect(getChart().getByRole('button', { name: 'Neither, Subtask of Design' })).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -79,8 +87,27 @@ test.each([
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
-test('a collapsed parent stays collapsed while the app runs, and nothing is written', async () => {
+test('the empty chart adds the first task', async () => {
+  await launchProject(createPlan([]));
+  await press(screen.getByTestId('tab-gantt'));
+
+  await press('New task');
+  await enterText('Title of the new task', 'Design');
+  await press('Add');
+
+  expect(getChart().getByRole('button', { name: 'Design' })).toBeOnTheScreen();
+});
+
+test('collapsing a parent writes nothing', async () => {
   const services = await launchChart(plan);
+
+  await press(getChart().getByRole('button', { name: 'Collapse Design' }));
+
+  expect(services.keyValueStore.writes).toEqual([]);
+});
+
+test('a collapsed parent stays collapsed while the app runs', async () => {
+  await launchChart(plan);
 
   await press(getChart().getByRole('button', { name: 'Collapse Design' }));
   await press('Back');
@@ -89,7 +116,6 @@ test('a collapsed parent stays collapsed while the app runs, and nothing is writ
 
   expect(queryBar(plan.ids.Sketch)).toBeNull();
   expect(getBarBox(plan.ids.Build).top).toBe(ROW_HEIGHT);
-  expect(services.keyValueStore.writes).toEqual([]);
 });
 
 test('a search shows its matches, also under a collapsed parent', async () => {
@@ -158,7 +184,7 @@ test('the today line and the overdue mark move when the app resumes on the next 
 describe('Japanese holidays', () => {
   const settings = { showJapaneseHolidays: true };
 
-  test('include the substitute holiday and do not change the length of a bar', async () => {
+  test('include the substitute holiday', async () => {
     await launchChart(plan, { settings });
 
     const holidayButtons = getChart().getAllByRole('button', { name: /^May \d+: / });
@@ -168,6 +194,11 @@ describe('Japanese holidays', () => {
       'May 5',
       'May 6',
     ]);
+  });
+
+  test('do not change the length of a bar', async () => {
+    await launchChart(plan, { settings });
+
     expect(getBarBox(plan.ids.Sketch).width).toBe(7 * DAY_WIDTH);
   });
 

@@ -23,11 +23,16 @@ async function launchTimeline(plans = [kitchen, trip, garden]) {
   return services;
 }
 
-test('each dated project has one summary bar, and an undated one is unscheduled', async () => {
+test('each dated project has one summary bar', async () => {
   await launchTimeline();
 
   expect(screen.getAllByTestId(/^gantt-bar-/)).toHaveLength(2);
   expect(getBarBox(trip.project.id).width).toBe(3 * WEEK_SCALE_DAY_WIDTH);
+});
+
+test('an undated project is unscheduled', async () => {
+  await launchTimeline();
+
   expect(getChart().getByText('Unscheduled · 1')).toBeOnTheScreen();
   expect(getChart().getByRole('button', { name: /^Garden/ })).toBeOnTheScreen();
 });
@@ -41,11 +46,18 @@ test('a project expands to its parent tasks, not to their subtasks', async () =>
   expect(getChart().queryByText('Sketch')).toBeNull();
 });
 
-test('a tap on a project opens its chart, and Back returns to the timeline', async () => {
+test('a tap on a project opens its chart', async () => {
   await launchTimeline();
 
   await press(screen.getByTestId(`gantt-bar-${trip.project.id}`));
+
   expect(screen.getByTestId(`gantt-bar-${trip.ids.Fly}`)).toBeOnTheScreen();
+});
+
+test("Back from a project's chart returns to the timeline", async () => {
+  await launchTimeline();
+  await press(screen.getByTestId(`gantt-bar-${trip.project.id}`));
+
   await press('Back');
 
   expect(getControl('Timeline', 'tab')).toBeSelected();

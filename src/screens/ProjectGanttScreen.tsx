@@ -8,8 +8,8 @@ import { ProjectChart } from '@/components/gantt/ProjectChart';
 import { useChartControls } from '@/components/gantt/use-chart-controls';
 import type { RevealRequest } from '@/components/gantt/use-row-reveal';
 import { ProjectHeader } from '@/components/projects/ProjectHeader';
+import { AddTaskButtons } from '@/components/tasks/AddTaskButtons';
 import { NoResults } from '@/components/tasks/NoResults';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { summarizeProject } from '@/domain/project-summary';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
@@ -22,10 +22,9 @@ const CHART_MARGIN = SPACING.md;
 
 function NoTasks(): ReactElement {
   const strings = useDictionary();
-  const { openComposer } = useProjectView();
   return (
-    <EmptyState icon="event" title={strings.gantt.emptyTitle}>
-      <Button label={strings.tasks.newTask} icon="add" variant="primary" onPress={openComposer} />
+    <EmptyState icon="event" title={strings.gantt.emptyTitle} message={strings.gantt.noTasksMessage}>
+      <AddTaskButtons />
     </EmptyState>
   );
 }
@@ -51,6 +50,7 @@ export function ProjectGanttScreen(): ReactElement {
   const revealRequest = useChartRevealRequest();
   const width = useProjectPaneWidth() - 2 * CHART_MARGIN;
   const hasTasks = tree.length > 0;
+  const emptyState = hasTasks ? <NoResults /> : <NoTasks />;
 
   return (
     <>
@@ -69,10 +69,8 @@ export function ProjectGanttScreen(): ReactElement {
             revealRequest={revealRequest}
           />
         </View>
-      ) : hasTasks ? (
-        <NoResults />
       ) : (
-        <NoTasks />
+        emptyState
       )}
     </>
   );

@@ -5,6 +5,7 @@ export const gantt = {
   taskColumn: 'Task',
   projectColumn: 'Project',
   emptyTitle: 'Add dates to tasks to see them here.',
+  noTasksMessage: 'This project has no tasks yet.',
   unscheduled: (count: number) => `Unscheduled · ${formatNumber(count)}`,
   scheduleHint: 'Touch and hold a day to set a date',
   subtaskOf: (parentTitle: string) => `Subtask of ${parentTitle}`,

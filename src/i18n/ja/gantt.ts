@@ -6,6 +6,7 @@ export const gantt: typeof en.gantt = {
   taskColumn: 'タスク',
   projectColumn: 'プロジェクト',
   emptyTitle: 'タスクに日付を設定すると、\nここに表示されます。',
+  noTasksMessage: 'まずはタスクを追加しましょう。',
   unscheduled: (count) => `日付未設定 · ${formatNumber(count)}`,
   scheduleHint: '設定したい日を長押し',
   subtaskOf: (parentTitle) => `「${parentTitle}」のサブタスク`,
