@@ -122,12 +122,13 @@ describe('the image viewer', () => {
     expect(readViewedImage('north-wall.png')).toEqual(PNG_FILE.bytes);
   });
 
-  test('reports an image that cannot be decoded', async () => {
+  test('reports an image that cannot be decoded, in place of the image', async () => {
     await attachImages(services, PNG_FILE);
     await press('Image, north-wall.png');
     fireEvent(screen.getByLabelText('north-wall.png'), 'error', { nativeEvent: { error: 'Decoding failed' } });
 
     expect(screen.getByText('This file cannot be opened')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('north-wall.png')).not.toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,7 @@ import { SPACING } from '@/theme/metrics';
 import { AttachmentTile, PREFERRED_TILE_WIDTH } from './AttachmentTile';
 
 const COLUMN_GAP = SPACING.sm;
-/** Applies until the grid is measured. It is the count on most phones and in the docked detail. */
+/** Applies until the grid is measured. It is the count on most phones. */
 const DEFAULT_COLUMN_COUNT = 4;
 
 /** Its columns share the full width, so the tiles are as near to their preferred width as that allows. */

@@ -63,6 +63,7 @@ export function ImageGallery({ currentImage, onChangeImage }: ImageGalleryProps)
   const isMissing = useAttachmentUri(currentImage.localUri) === null;
 
   const images = attachments.filter((attachment) => attachment.kind === 'image');
+  const hasFailure = isMissing || damagedIds.includes(currentImage.id);
   const currentIndex = images.indexOf(currentImage);
   const pager = images.length > 1 && (
     <Pager index={currentIndex} count={images.length} onSelect={(index) => gallery.current?.setIndex(index)} />
@@ -78,6 +79,7 @@ export function ImageGallery({ currentImage, onChangeImage }: ImageGalleryProps)
       <View
         // Gallery's gesture view has the maximum zIndex, so this view must remain to contain it.
         collapsable={false}
+        aria-hidden={hasFailure}
         onLayout={({ nativeEvent: { layout } }) => setContainerSize({ width: layout.width, height: layout.height })}
         style={styles.gallery}
       >
@@ -103,7 +105,7 @@ export function ImageGallery({ currentImage, onChangeImage }: ImageGalleryProps)
           )}
         />
       </View>
-      {(isMissing || damagedIds.includes(currentImage.id)) && (
+      {hasFailure && (
         <View style={styles.failure}>
           <ViewerFailure attachment={currentImage} failure={isMissing ? 'missing' : 'damaged'} />
         </View>

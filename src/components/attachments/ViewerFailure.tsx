@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,13 +22,20 @@ const FAILURE_ICONS: Record<Failure, IconName> = {
 export function ViewerFailure({ attachment, failure }: { attachment: Attachment; failure: Failure }): ReactElement {
   const strings = useDictionary().attachments;
   const confirmRemoval = useConfirmRemoval(attachment);
+  const insets = useSafeAreaInsets();
   return (
-    <EmptyState
-      icon={FAILURE_ICONS[failure]}
-      title={strings.failureTitles[failure]}
-      message={strings.failureMessages[failure]}
-    >
-      <Button label={strings.remove} icon="delete-outline" variant="destructive" onPress={confirmRemoval} />
-    </EmptyState>
+    <View style={[styles.failure, { paddingBottom: insets.bottom }]}>
+      <EmptyState
+        icon={FAILURE_ICONS[failure]}
+        title={strings.failureTitles[failure]}
+        message={strings.failureMessages[failure]}
+      >
+        <Button label={strings.remove} icon="delete-outline" variant="destructive" onPress={confirmRemoval} />
+      </EmptyState>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { flex: 1 },
+});

@@ -8,7 +8,7 @@ function describeFile(fileName: string | null): string {
 export const attachments: typeof en.attachments = {
   heading: '添付ファイル',
   count: (count) => `${count} / ${MAX_ATTACHMENTS_PER_TASK}件`,
-  emptyHint: `画像やPDFを添付できます（1ファイル${MAX_ATTACHMENT_MEGABYTES}MBまで）。`,
+  emptyHint: `画像やPDFを添付できます（各${MAX_ATTACHMENT_MEGABYTES}MBまで）`,
   addImage: '画像を追加',
   addPdf: 'PDFを追加',
   tileLabel: {
@@ -47,12 +47,12 @@ export const attachments: typeof en.attachments = {
   accessDeniedTitle: '写真へのアクセス許可',
   accessDeniedMessage:
     '画像を添付するには、設定でNidanに写真へのアクセスを許可してください。コピーするのは選んだ写真だけで、端末の外には送信しません。',
-  accessLimited: '写真へのアクセスが制限されています。Nidanが受け取るのは選んだ写真だけです。',
+  accessLimited: '写真へのアクセスが制限されています。選んだ写真だけを受け取ります。',
   openSettings: '設定を開く',
 
   remove: '削除',
   removeAttachment: '添付ファイルを削除',
-  removeTitle: '添付ファイルを削除しますか？',
+  removeTitle: '添付を削除しますか？',
   removeMessage: (fileName) => `「${fileName}」をこのタスクから削除します。この操作は元に戻せません。`,
 
   loading: '読み込み中…',
@@ -66,8 +66,8 @@ export const attachments: typeof en.attachments = {
     damaged: 'このファイルは開けません',
   },
   failureMessages: {
-    missing: 'この端末にファイルが残っていません。削除してから、必要に応じて添付し直してください。',
-    locked: 'パスワードで保護されています。パスワードのないPDFを添付し直してください。',
-    damaged: '破損している可能性があります。削除してから、元のファイルを添付し直してください。',
+    missing: 'この端末にファイルが残っていません。\n削除してから添付し直してください。',
+    locked: 'パスワードで保護されています。\n保護のないPDFを添付し直してください。',
+    damaged: '破損している可能性があります。\n削除してから添付し直してください。',
   },
 };
