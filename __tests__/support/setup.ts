@@ -7,3 +7,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 20;
