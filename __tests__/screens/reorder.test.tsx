@@ -42,6 +42,15 @@ test('a subtask dropped under another parent stays with its own', async () => {
   expect(listRowTitles()).toEqual(['Design', 'Review', 'Sketch', 'Build', 'Paint']);
 });
 
+test('a drop under another parent that changes no order offers the move', async () => {
+  await launchProject(plan);
+  await dropRow(2, 4);
+
+  await press('Move');
+
+  expect(listRowTitles()).toEqual(['Design', 'Sketch', 'Build', 'Paint', 'Review']);
+});
+
 test('a dropped row returns if the write fails', async () => {
   const services = await launchProject(plan);
   services.keyValueStore.writeError = DISK_FULL_ERROR;

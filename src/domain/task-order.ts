@@ -34,9 +34,25 @@ export function reorderTask(records: Records, taskId: string, toIndex: number): 
   return { tasks: { put: renumberTasks(moveItem(siblings, fromIndex, toIndex)) } };
 }
 
+function listRowsAboveDrop(rows: readonly TaskNode[], fromRowIndex: number, toRowIndex: number): TaskNode[] {
+  return moveItem(rows, fromRowIndex, toRowIndex).slice(0, toRowIndex);
+}
+
 /** Converts a drop in the flat list of `rows` to an index among the dragged task's siblings. */
 export function getDropSiblingIndex(rows: readonly TaskNode[], fromRowIndex: number, toRowIndex: number): number {
   const draggedRow = rows[fromRowIndex];
-  const rowsAboveDrop = moveItem(rows, fromRowIndex, toRowIndex).slice(0, toRowIndex);
+  const rowsAboveDrop = listRowsAboveDrop(rows, fromRowIndex, toRowIndex);
   return rowsAboveDrop.filter((row) => row.task.parentId === draggedRow?.task.parentId).length;
+}
+
+/** Returns the parent in whose group a subtask was dropped, if that is not its own. */
+export function findOtherParentAtDrop(
+  rows: readonly TaskNode[],
+  fromRowIndex: number,
+  toRowIndex: number,
+): Task | null {
+  const ownParentId = rows[fromRowIndex]?.task.parentId;
+  const rowsAboveDrop = listRowsAboveDrop(rows, fromRowIndex, toRowIndex);
+  const parent = rowsAboveDrop.filter((row) => row.task.parentId === null).at(-1)?.task;
+  return ownParentId && parent && parent.id !== ownParentId ? parent : null;
 }

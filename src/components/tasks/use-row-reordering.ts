@@ -4,7 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { applyChanges } from '@/domain/change-set';
 import { getTaskTree } from '@/domain/records';
-import { getDropSiblingIndex, reorderTask } from '@/domain/task-order';
+import type { Task } from '@/domain/schemas';
+import { findOtherParentAtDrop, getDropSiblingIndex, reorderTask } from '@/domain/task-order';
 import { flattenTree, type TaskNode, type TaskTree } from '@/domain/task-tree';
 import { useAppStore } from '@/hooks/use-app-store';
 
@@ -36,17 +37,28 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     setDraggedTaskId(taskId);
   }
 
+  function offerMove(task: Task, parent: Task): void {
+    actions.showToast({
+      message: ({ tasks }) => tasks.moveOffer(parent.title),
+      actions: [{ label: ({ tasks }) => tasks.acceptMove, run: () => actions.moveTaskToParent(task.id, parent.id) }],
+    });
+  }
+
   async function handleDrop({ from, to }: ReorderableListReorderEvent): Promise<void> {
     clearTimeout(dropTimeoutId.current);
     const task = rows[from]?.task;
     if (!task) return;
     const { records } = store.getState();
     const siblingIndex = getDropSiblingIndex(rows, from, to);
-    setPendingTree(getTaskTree(applyChanges(records, reorderTask(records, task.id, siblingIndex)), task.projectId));
+    const changes = reorderTask(records, task.id, siblingIndex);
+    setPendingTree(getTaskTree(applyChanges(records, changes), task.projectId));
     setDropCount((count) => count + 1);
     services.haptics.play('light');
     await actions.reorderTask(task.id, siblingIndex);
     setPendingTree(null);
+    // A drag only reorders siblings, so a drop under another parent needs the user's confirmation.
+    const otherParent = findOtherParentAtDrop(rows, from, to);
+    if (otherParent && !changes.tasks) offerMove(task, otherParent);
   }
 
   const endDrag = (event: ReorderableListReorderEvent): void => {

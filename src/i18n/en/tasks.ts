@@ -23,6 +23,8 @@ export const tasks = {
   moveUp: 'Move up',
   moveDown: 'Move down',
   reordered: 'Task reordered',
+  moveOffer: (parentTitle: string) => `Move it to “${parentTitle}”?`,
+  acceptMove: 'Move',
   detail: 'Task detail',
   openParent: (title: string) => `Open parent task ${title}`,
   menu: 'Task menu',

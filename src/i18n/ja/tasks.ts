@@ -24,6 +24,8 @@ export const tasks: typeof en.tasks = {
   moveUp: '上へ移動',
   moveDown: '下へ移動',
   reordered: '並べ替えました',
+  moveOffer: (parentTitle) => `「${parentTitle}」へ移動しますか？`,
+  acceptMove: '移動',
   detail: 'タスクの詳細',
   openParent: (title) => `親タスク${title}を開く`,
   menu: 'タスクのメニュー',
