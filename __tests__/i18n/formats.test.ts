@@ -11,6 +11,7 @@ test.each([
   ['formatMonthAndYear', 'March 2025', '2025年3月'],
   ['formatMonth', 'Mar', '3月'],
   ['formatYear', '2025', '2025年'],
+  ['formatWeekday', 'Tue', '火'],
   ['formatWeekdayInitial', 'T', '火'],
 ])('%s gives %j and %j', (formatName, expectedEnglish, expectedJapanese) => {
   expect(en.dates[formatName](toEpochDay('2025-03-04'))).toBe(expectedEnglish);
@@ -21,6 +22,10 @@ test.each([
   ['formatRange', '2026-06-01', '2026-06-09', 'Jun 1 – Jun 9, 2026', '2026年6月1日 – 6月9日'],
   ['formatRange', '2026-12-28', '2027-01-03', 'Dec 28, 2026 – Jan 3, 2027', '2026年12月28日 – 2027年1月3日'],
   ['formatRange', '1900-01-01', null, 'Jan 1, 1900', '1900年1月1日'],
+  ['formatShortRange', '2026-06-01', null, 'Jun 1, 2026', '2026年6月1日'],
+  ['formatShortRange', '2026-12-28', '2027-01-03', 'Dec 28 – Jan 3, 2027', '2026年12月28日 – 1月3日'],
+  ['formatShortRange', '2026-04-01', '2027-03-31', 'Apr 1 – Mar 31, 2027', '2026年4月1日 – 3月31日'],
+  ['formatShortRange', '2026-04-01', '2027-04-01', 'Apr 2026 – Apr 2027', '2026年4月 – 2027年4月'],
   ['formatRangeWithoutYear', '2026-06-01', '2026-06-09', 'Jun 1 – Jun 9', '6月1日 – 6月9日'],
   ['formatRangeWithoutYear', '2026-06-01', null, 'Jun 1', '6月1日'],
 ])('%s from %s to %s gives %j and %j', (formatName, startDate, endDate, expectedEnglish, expectedJapanese) => {

@@ -204,6 +204,18 @@ test('duplicating the project with unsaved edits opens the copy after the prompt
   expect(screen.getByRole('heading', { name: 'Kitchen renovation (copy)' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['2026-05-01', 'May 1, 2026 (Fri)'],
+  ['2026-05-04', 'May 4, 2026 (Mon, holiday)'],
+])('the start date %s is shown as %j', async (startDate, expectedText) => {
+  const datedPlan = createPlan([{ title: 'Build', startDate }]);
+  await launchProject(datedPlan, { settings: { showJapaneseHolidays: true } });
+
+  await openTask(datedPlan.ids.Build);
+
+  expect(getDetail().getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('the date dialog', () => {
   test('offers the day after the previous sibling and a duration', async () => {
     const services = await launchDetail('Review');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { advanceTime, launchProject, listRowIds, press, restartApp } from '../support/app';
+import { advanceTime, launchProject, PHONE, listRowIds, press, restartApp } from '../support/app';
 import { createPlan } from '../support/plans';
 
 const plan = createPlan([
@@ -42,6 +42,13 @@ test('a row names its memo and its overdue days', async () => {
   await launchProject(createPlan([{ title: 'Quotes', endDate: '2026-04-30', memo: 'Two so far' }]));
 
   expect(screen.getByRole('button', { name: 'Quotes, Apr 30, 2026, 1 day overdue, Has a memo' })).toBeOnTheScreen();
+});
+
+test('a narrow row shortens a range over New Year, and its label keeps both years', async () => {
+  await launchProject(createPlan([{ title: 'Move', startDate: '2026-12-28', endDate: '2027-01-03' }]), { size: PHONE });
+
+  const row = screen.getByRole('button', { name: 'Move, Dec 28, 2026 – Jan 3, 2027' });
+  expect(row).toHaveTextContent(/Dec 28 – Jan 3, 2027/);
 });
 
 test('a tap on a derived badge shows a note and writes nothing', async () => {

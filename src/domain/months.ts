@@ -8,6 +8,10 @@ export function toMonthIndex(day: EpochDay): number {
   return date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
 }
 
+export function getYear(day: EpochDay): number {
+  return Math.floor(toMonthIndex(day) / MONTHS_PER_YEAR);
+}
+
 export function getFirstDayOfMonth(monthIndex: number): EpochDay {
   return Date.UTC(Math.floor(monthIndex / MONTHS_PER_YEAR), monthIndex % MONTHS_PER_YEAR) / MILLISECONDS_PER_DAY;
 }

@@ -2,6 +2,7 @@ import moment, { type Moment } from 'moment';
 import 'moment/locale/ja';
 
 import { type DayRange, type EpochDay, MILLISECONDS_PER_DAY } from '@/domain/dates';
+import { getYear } from '@/domain/months';
 import type { Language } from '@/domain/schemas';
 
 /** Moment format strings. */
@@ -10,7 +11,7 @@ interface DatePatterns {
   monthAndYear: string;
   month: string;
   year: string;
-  weekdayInitial: string;
+  shortMonthAndYear: string;
   dateWithWeekday: string;
   /** The two ends of a range within one year. */
   range: [start: string, end: string];
@@ -31,10 +32,14 @@ interface DateFormats {
   formatMonth: DayFormatter;
   /** "2025" */
   formatYear: DayFormatter;
+  /** "Tue" */
+  formatWeekday: DayFormatter;
   /** "T" */
   formatWeekdayInitial: DayFormatter;
   /** "Jun 1 – Jun 9, 2026", with both years if they differ. One day is formatted as a date. */
   formatRange: (range: DayRange) => string;
+  /** Like `formatRange`, but no longer when the years differ: "Dec 28 – Jan 3, 2027", or from a year on "Apr 2026 – Sep 2027". */
+  formatShortRange: (range: DayRange) => string;
   /** "Jun 1 – Jun 9" */
   formatRangeWithoutYear: (range: DayRange) => string;
 }
@@ -55,11 +60,20 @@ export function createDateFormats(language: Language, patterns: DatePatterns): D
     formatMonthAndYear: (day) => format(day, patterns.monthAndYear),
     formatMonth: (day) => format(day, patterns.month),
     formatYear: (day) => format(day, patterns.year),
-    formatWeekdayInitial: (day) => format(day, patterns.weekdayInitial).charAt(0),
+    formatWeekday: (day) => format(day, 'ddd'),
+    formatWeekdayInitial: (day) => format(day, 'dd').charAt(0),
     formatRange(range) {
       if (range.startDay === range.endDay) return format(range.startDay, 'll');
-      const isWithinOneYear = toMoment(range.startDay).year() === toMoment(range.endDay).year();
+      const isWithinOneYear = getYear(range.startDay) === getYear(range.endDay);
       return formatEnds(range, isWithinOneYear ? patterns.range : ['ll', 'll']);
+    },
+    formatShortRange(range) {
+      if (range.startDay === range.endDay) return format(range.startDay, 'll');
+      const isUnderOneYear = toMoment(range.endDay).diff(toMoment(range.startDay), 'years') === 0;
+      return formatEnds(
+        range,
+        isUnderOneYear ? patterns.range : [patterns.shortMonthAndYear, patterns.shortMonthAndYear],
+      );
     },
     formatRangeWithoutYear(range) {
       if (range.startDay === range.endDay) return format(range.startDay, patterns.monthAndDay);

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DATE_FIELDS, type DateField, formatDateField } from '@/components/dates/date-fields';
+import { DATE_FIELDS, type DateField } from '@/components/dates/date-fields';
 import { DateDialog } from '@/components/dates/DateDialog';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
-import type { IconName } from '@/components/ui/Icon';
-import { PropertyGroup, PropertyRow } from '@/components/ui/PropertyRows';
+import { PropertyGroup } from '@/components/ui/PropertyRows';
 import { getDayAfterPreviousSibling } from '@/domain/date-presets';
 import { countDays, type TaskDates, toDayRange, toIsoDate } from '@/domain/dates';
 import type { TaskNode } from '@/domain/task-tree';
@@ -14,7 +13,7 @@ import { useAppStore, useDictionary } from '@/hooks/use-app-store';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { SPACING } from '@/theme/metrics';
 
-const FIELD_ICONS: Record<DateField, IconName> = { startDate: 'calendar-today', endDate: 'flag' };
+import { DateRow } from './DateRow';
 
 interface ScheduleFieldsProps {
   node: TaskNode;
@@ -46,11 +45,10 @@ export function ScheduleFields({ node, draftDates, error, onChange }: ScheduleFi
     <View style={styles.section}>
       <PropertyGroup isInvalid={error !== undefined}>
         {DATE_FIELDS.map((field) => (
-          <PropertyRow
+          <DateRow
             key={field}
-            icon={FIELD_ICONS[field]}
-            label={strings.dates[field]}
-            value={formatDateField(dates[field], strings)}
+            field={field}
+            date={dates[field]}
             onPress={derivedRange ? undefined : () => editDates(field)}
           />
         ))}

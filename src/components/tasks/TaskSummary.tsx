@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import type { DayRange } from '@/domain/dates';
+import { getYear } from '@/domain/months';
 import { getTaskAttachments } from '@/domain/records';
 import { countOverdueDays, type TaskNode } from '@/domain/task-tree';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
@@ -33,18 +35,28 @@ export function TaskSummary({
   const strings = useDictionary();
   const openTask = useOpenTask();
   const { task, range, subtaskProgress } = node;
-  const overdueDayCount = useAppState((state) => countOverdueDays(node, state.today));
+  const today = useAppState((state) => state.today);
   const attachmentCount = useAppState((state) => getTaskAttachments(state.records, task.id).length);
 
+  /** The years give way, because an ellipsis would hide the end date. A parent's progress shares the line. */
+  function formatNarrowRange(days: DayRange): string {
+    const isThisYear = [days.startDay, days.endDay].every((day) => getYear(day) === getYear(today));
+    return subtaskProgress && isThisYear
+      ? strings.dates.formatRangeWithoutYear(days)
+      : strings.dates.formatShortRange(days);
+  }
+
+  const overdueDayCount = countOverdueDays(node, today);
   const hasMemo = task.memo.trim() !== '';
   const progressText = subtaskProgress && formatFraction(subtaskProgress);
-  const dateText = range ? strings.dates.formatRange(range) : strings.common.noDates;
+  const fullDateText = range ? strings.dates.formatRange(range) : strings.common.noDates;
+  const dateText = range && !layout.hasFullDates ? formatNarrowRange(range) : fullDateText;
   const overdueText = overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount);
   const labelParts = [
     task.title,
     path,
     subtaskProgress && strings.projects.progressCount(subtaskProgress),
-    dateText,
+    fullDateText,
     overdueText,
     hasMemo && strings.tasks.hasMemo,
     attachmentCount > 0 && strings.tasks.attachmentCount(attachmentCount),

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/use-theme';
+import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, CONTROL_ROW_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
@@ -28,23 +29,35 @@ export function PropertyGroup({
   );
 }
 
+export interface PropertySuffix {
+  text: string;
+  color: ColorName;
+}
+
 interface PropertyRowProps {
   icon: IconName;
   label: string;
   value: string;
+  /** Short text after the value. */
+  suffix?: PropertySuffix;
   /** Without it the row is read-only. */
   onPress?: () => void;
 }
 
-export function PropertyRow({ icon, label, value, onPress }: PropertyRowProps): ReactElement {
+export function PropertyRow({ icon, label, value, suffix, onPress }: PropertyRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
       <Icon name={icon} />
-      <AppText color="secondaryText">{label}</AppText>
-      <AppText variant="strongBody" style={styles.value}>
-        {value}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText color="secondaryText" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="strongBody">
+          {value}
+          {suffix && <AppText color={suffix.color}>{` ${suffix.text}`}</AppText>}
+        </AppText>
+      </View>
     </>
   );
   if (!onPress) {
@@ -55,7 +68,7 @@ export function PropertyRow({ icon, label, value, onPress }: PropertyRowProps): 
     );
   }
   return (
-    <Touchable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={`${label}, ${value}`} accessibilityHint={suffix?.text} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-right" />
     </Touchable>
@@ -73,5 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  value: { flex: 1, textAlign: 'right' },
+  // With a large system font, the value moves under its label.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingVertical: SPACING.xs },
+  label: { flexGrow: 1 },
 }));
