@@ -27,6 +27,10 @@ export function useOpenTaskId(): string | null {
   return useTaskEditorState((state) => state.openTaskId);
 }
 
+export function useIsComposerOpen(): boolean {
+  return useTaskEditorState((state) => state.composerTarget !== null);
+}
+
 export function useIsTaskOpen(taskId: string): boolean {
   return useTaskEditorState((state) => state.openTaskId === taskId);
 }

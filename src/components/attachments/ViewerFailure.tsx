@@ -26,6 +26,7 @@ export function ViewerFailure({ attachment, failure }: { attachment: Attachment;
   return (
     <View style={[styles.failure, { paddingBottom: insets.bottom }]}>
       <EmptyState
+        subject="file"
         icon={FAILURE_ICONS[failure]}
         title={strings.failureTitles[failure]}
         message={strings.failureMessages[failure]}

@@ -43,12 +43,14 @@ export function CalendarDialog({
   const { language, showJapaneseHolidays } = useAppState((state) => state.settings);
   const hasTwoColumns = isShort && !isCompact;
   const holidayName = showJapaneseHolidays && pickedDay !== null && getHolidayName(pickedDay, language);
+  const calendar = <MonthCalendar {...selection} />;
 
   return (
     <Dialog
       title={title}
       maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined}
       onDismiss={onDismiss}
+      aside={hasTwoColumns && calendar}
       footer={
         <FooterButtons
           secondary={{ label: common.clear, onPress: onClear }}
@@ -56,27 +58,23 @@ export function CalendarDialog({
         />
       }
     >
-      <View style={hasTwoColumns && styles.columns}>
-        <View style={[styles.controls, hasTwoColumns && styles.column]}>
+      <View>
+        <View style={styles.controls}>
           {fields}
           <View style={styles.presets}>{presets}</View>
         </View>
-        <View style={hasTwoColumns && styles.column}>
-          <MonthCalendar {...selection} />
-          {showJapaneseHolidays && (
-            <AppText variant="strongCaption" color="danger" style={styles.holiday}>
-              {holidayName ? `${dates.formatMonthAndDay(pickedDay)} · ${holidayName}` : '\u00A0'}
-            </AppText>
-          )}
-        </View>
+        {!hasTwoColumns && calendar}
+        {showJapaneseHolidays && (
+          <AppText variant="strongCaption" color="danger" style={styles.holiday}>
+            {holidayName ? `${dates.formatMonthAndDay(pickedDay)} · ${holidayName}` : '\u00A0'}
+          </AppText>
+        )}
       </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.xxxl },
-  column: { flex: 1 },
   controls: { gap: SPACING.sm },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   holiday: { textAlign: 'center' },

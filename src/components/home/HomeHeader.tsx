@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { type TabOption, UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
-import { useContentWidth } from '@/hooks/use-task-detail';
+import { useContentWidth, useOpenTaskId } from '@/hooks/use-task-detail';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
@@ -29,6 +29,8 @@ export function HomeHeader({ tab, onSelectTab }: HomeHeaderProps): ReactElement 
   const skippedCount = useAppState((state) => state.skippedCount);
   const { gutter, isCompact, isShort, rowScale } = useWindowLayout();
   const width = useContentWidth() / rowScale;
+  // In a short window the tabs share the buttons' line, and a docked task detail leaves no room for both.
+  const hasActions = useOpenTaskId() === null || !isShort;
 
   const options: TabOption<HomeTab>[] = [
     { value: 'projects', label: strings.projects.title, icon: 'folder-open' },
@@ -65,7 +67,7 @@ export function HomeHeader({ tab, onSelectTab }: HomeHeaderProps): ReactElement 
     >
       <View style={styles.titleRow}>
         {isShort && tabs ? tabs : title}
-        <HomeActions hasLabels={width >= BUTTON_LABELS_MIN_WIDTH && !isShort} />
+        {hasActions && <HomeActions hasLabels={width >= BUTTON_LABELS_MIN_WIDTH && !isShort} />}
       </View>
       {skippedCount > 0 && <Notice isWarning message={strings.projects.skippedNotice(skippedCount)} />}
       {tab && !isShort && <HomeCounters onOpenAgenda={() => onSelectTab('agenda')} />}

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { useProjectView } from '@/hooks/use-project-view';
-import { useTaskEditorState } from '@/hooks/use-task-detail';
+import { useIsComposerOpen } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { SPACING } from '@/theme/metrics';
 import { FLOATING_BUTTON_SIZE } from '@/theme/window-layout';
@@ -13,7 +13,7 @@ export function FloatingAddButton(): ReactElement | null {
   const strings = useDictionary();
   const styles = useStyles();
   const { openComposer } = useProjectView();
-  const isComposerOpen = useTaskEditorState((state) => state.composerTarget !== null);
+  const isComposerOpen = useIsComposerOpen();
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isComposerOpen || isKeyboardVisible) return null;
   return (

@@ -9,6 +9,7 @@ import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
+import { useIsComposerOpen } from '@/hooks/use-task-detail';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
@@ -16,6 +17,7 @@ import { ProjectCounters } from './ProjectCounters';
 import { ProjectMenuButton } from './ProjectMenuButton';
 import { ProjectTitle } from './ProjectTitle';
 
+const COUNTERS_MIN_WIDTH = 270;
 const LARGE_TITLE_MIN_WIDTH = 560;
 const INLINE_CONTROLS_MIN_WIDTH = 900;
 const SHORT_INLINE_CONTROLS_MIN_WIDTH = 540;
@@ -36,13 +38,16 @@ export function ProjectHeader({ tab, controls }: ProjectHeaderProps): ReactEleme
   const width = useProjectPaneWidth() / rowScale;
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isComposerOpen = useIsComposerOpen();
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   if (!isFocused && isSearchRequested) setIsSearchRequested(false);
 
   const hasTasks = tree.length > 0;
-  const hasCounters = tab === 'list' && !isShort && !(isCompact && isKeyboardVisible);
+  // Above the keyboard, the rows need the height more than the header does.
+  const hasCounters = tab === 'list' && !isShort && !isKeyboardVisible && width >= COUNTERS_MIN_WIDTH;
+  const isComposing = isKeyboardVisible && isComposerOpen;
   const isSearchPinned = tab === 'list' && !isCompact && !isShort;
-  const isSearchShown = hasTasks && (isSearchPinned || isSearchRequested || isFiltered);
+  const isSearchShown = hasTasks && ((isSearchPinned && !isComposing) || isSearchRequested || isFiltered);
   const hasInlineControls = width >= (isShort ? SHORT_INLINE_CONTROLS_MIN_WIDTH : INLINE_CONTROLS_MIN_WIDTH);
   const hasSummary = tab === 'list' ? isShort && width >= LARGE_TITLE_MIN_WIDTH : width >= SUMMARY_MIN_WIDTH;
 

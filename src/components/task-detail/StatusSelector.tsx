@@ -11,13 +11,14 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { STATUS_TINT_OPACITY, withOpacity } from '@/theme/colors';
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
-export function StatusSelector({
-  status,
-  onChange,
-}: {
+interface StatusSelectorProps {
   status: TaskStatus;
+  /** False where the three labels need the whole width. */
+  hasIcons: boolean;
   onChange: (status: TaskStatus) => void;
-}): ReactElement {
+}
+
+export function StatusSelector({ status, hasIcons, onChange }: StatusSelectorProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -36,7 +37,7 @@ export function StatusSelector({
           onPress={() => onChange(option)}
           style={[styles.option, option === status && selectedStyle]}
         >
-          <Icon name={STATUS_ICONS[option]} size={ICON_SIZE.sm} color={option} />
+          {hasIcons && <Icon name={STATUS_ICONS[option]} size={ICON_SIZE.sm} color={option} />}
           <AppText variant="strongCaption" isScaleLimited>
             {strings.statuses[option]}
           </AppText>
@@ -55,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: BORDER_WIDTH.medium,
     borderColor: 'transparent',

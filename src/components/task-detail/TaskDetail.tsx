@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
@@ -10,9 +10,10 @@ import type { TaskNode } from '@/domain/task-tree';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
-import { useIsKeyboardVisible, useIsShortWithKeyboard } from '@/hooks/use-keyboard';
+import { FormViewportContext, useFormViewport } from '@/hooks/use-form-viewport';
+import { useIsShortWithKeyboard } from '@/hooks/use-keyboard';
 import { useSingleFlight } from '@/hooks/use-single-flight';
-import { useOpenTask, useTaskEditor, useTaskEditorState } from '@/hooks/use-task-detail';
+import { useIsComposerOpen, useOpenTask, useTaskEditor } from '@/hooks/use-task-detail';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
@@ -32,22 +33,17 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   const { isShort, rowScale } = useWindowLayout();
   const paddingBottom = useContentBottomInset();
   const listRef = useRef<FlatList<TaskNode>>(null);
-  const [focusedMemoOffset, setFocusedMemoOffset] = useState<number | null>(null);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollToOffset = (offset: number): void => listRef.current?.scrollToOffset({ offset });
+  const { viewport, contentRef, handleLayout } = useFormViewport(scrollToOffset);
   const isHeaderHidden = useIsShortWithKeyboard();
-  const [listHeight, setListHeight] = useState(Infinity);
-  const isComposerOpen = useTaskEditorState((state) => state.composerTarget !== null);
+  const isComposerOpen = useIsComposerOpen();
   const layout = getRowLayout(width - 2 * SPACING.xl, rowScale);
   useAndroidBack(() => openTask(null), useIsFocused() && !isComposerOpen);
 
-  // iOS does not scroll a multi-line input into view when the keyboard shrinks the list.
-  useEffect(() => {
-    if (isKeyboardVisible && focusedMemoOffset !== null) listRef.current?.scrollToOffset({ offset: focusedMemoOffset });
-  }, [isKeyboardVisible, focusedMemoOffset, listHeight]);
-
   const saveAndClose = useSingleFlight(async () => {
-    if (await editor.save()) editor.showTask(null);
-    else listRef.current?.scrollToOffset({ offset: 0 });
+    if (await editor.save()) return editor.showTask(null);
+    // The memo scrolls to its own error. The other fields are at the top.
+    if (!editor.store.getState().errors?.memo) scrollToOffset(0);
   });
 
   return (
@@ -66,13 +62,15 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
         keyExtractor={(subtask) => subtask.task.id}
         renderItem={({ item }) => <SubtaskRow node={item} layout={layout} />}
         ListHeaderComponent={
-          <View style={styles.sections}>
-            <TaskForm node={node} visibleHeight={listHeight} onMemoFocusChange={setFocusedMemoOffset} />
+          <View ref={contentRef} collapsable={false} style={styles.sections}>
+            <FormViewportContext value={viewport}>
+              <TaskForm node={node} layout={layout} />
+            </FormViewportContext>
             <AttachmentSection taskId={node.task.id} />
             {node.task.parentId === null && <SubtaskHeading parent={node} />}
           </View>
         }
-        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+        onLayout={handleLayout}
         windowSize={5}
         // On Android, clipping detaches a focused input that scrolls out of view.
         removeClippedSubviews={false}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FADE_IN } from '@/components/ui/animations';
+import { FADE_IN, FADE_OUT } from '@/components/ui/animations';
 import { findTaskNode } from '@/domain/records';
 import { useAppState } from '@/hooks/use-app-store';
 import { useBottomSafeInset } from '@/hooks/use-keyboard';
@@ -43,7 +43,7 @@ export function TaskDetailPane({ taskId, dockedWidth }: TaskDetailPaneProps): Re
           },
         ];
   return (
-    <Animated.View entering={FADE_IN} style={frameStyle}>
+    <Animated.View entering={FADE_IN} exiting={dockedWidth === null ? FADE_OUT : undefined} style={frameStyle}>
       <TaskDetail key={taskId} node={node} width={dockedWidth ?? windowWidth - left - right} />
     </Animated.View>
   );

@@ -29,11 +29,12 @@ export function ComposerDates({ target, dates, onChange }: ComposerDatesProps): 
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       <Chip
         icon="calendar-today"
-        label={range ? strings.dates.formatRange(range) : strings.tasks.addDates}
+        label={range ? strings.dates.formatShortRange(range) : strings.tasks.addDates}
         onPress={() =>
           openOverlay(DateDialog, { initialDates: dates, initialField: 'startDate', followingDay, onDone: onChange })
         }
@@ -47,5 +48,7 @@ export function ComposerDates({ target, dates, onChange }: ComposerDatesProps): 
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACING.sm },
+  // The chips scroll to the composer's edge, not to its padding.
+  scrollView: { marginHorizontal: -SPACING.md },
+  chips: { gap: SPACING.xs + SPACING.xxs, paddingHorizontal: SPACING.md },
 });

@@ -98,28 +98,30 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
   return (
     <View role="form" aria-label={heading} style={styles.composer}>
       <View style={styles.header}>
-        <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.heading}>
+        <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.fill}>
           {heading}
         </AppText>
         <IconButton icon="close" label={strings.common.close} onPress={requestClose} />
       </View>
-      <TextField
-        ref={inputRef}
-        appearance="unlabeled"
-        label={strings.tasks.newTaskTitle}
-        placeholder={strings.tasks.titlePlaceholder}
-        text={title}
-        onChangeText={setTitle}
-        maxCharacterCount={MAX_TASK_TITLE_LENGTH}
-        error={errorMessages.title}
-        returnKeyType="done"
-        submitBehavior="submit"
-        onSubmitEditing={addTask}
-      />
-      <View style={styles.footer}>
-        <ComposerDates target={target} dates={dates} onChange={changeDates} />
+      <View style={styles.titleRow}>
+        <View style={styles.fill}>
+          <TextField
+            ref={inputRef}
+            appearance="unlabeled"
+            label={strings.tasks.newTaskTitle}
+            placeholder={strings.tasks.titlePlaceholder}
+            text={title}
+            onChangeText={setTitle}
+            maxCharacterCount={MAX_TASK_TITLE_LENGTH}
+            error={errorMessages.title}
+            returnKeyType="done"
+            submitBehavior="submit"
+            onSubmitEditing={addTask}
+          />
+        </View>
         <Button label={strings.common.add} variant="primary" disabled={fields.title === ''} onPress={addTask} />
       </View>
+      <ComposerDates target={target} dates={dates} onChange={changeDates} />
       {errorMessages.dates !== undefined && <FieldError message={errorMessages.dates} />}
     </View>
   );
@@ -128,7 +130,7 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   composer: {
     paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH.thin,
     borderColor: colors.border,
@@ -136,6 +138,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.popover,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  heading: { flex: 1 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
+  fill: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: SPACING.xs },
 }));

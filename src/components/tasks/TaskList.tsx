@@ -21,7 +21,7 @@ import { useRowReordering } from './use-row-reordering';
 const PAN_DELAY_MS = DURATION.longPress + 20;
 const MIN_HEADER_HEIGHT = 120;
 /** A revealed row is shown this far from the top, where neither the composer nor the keyboard covers it. */
-const REVEAL_OFFSET = 2 * SUBTASK_ROW_HEIGHT;
+const REVEAL_OFFSET = SUBTASK_ROW_HEIGHT;
 /** By default a lifted row is translucent, which mixes its text with the row below. */
 const LIFTED_ROW_STYLE = { opacity: 1 };
 

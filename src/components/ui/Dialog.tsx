@@ -10,6 +10,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 const DEFAULT_MAX_WIDTH = 460;
@@ -21,6 +22,8 @@ interface DialogProps {
   children: ReactNode;
   /** Stays above the keyboard while the content scrolls. */
   footer?: ReactNode;
+  /** A second column at the right, which has the dialog's full height. */
+  aside?: ReactNode;
   /** `auto` is a bottom sheet in a compact window and a centered dialog otherwise. */
   presentation?: 'auto' | 'sheet' | 'centered';
   maxWidth?: number;
@@ -34,6 +37,7 @@ export function Dialog({
   onDismiss,
   children,
   footer,
+  aside,
   presentation = 'auto',
   maxWidth = DEFAULT_MAX_WIDTH,
   isScrollable = true,
@@ -65,22 +69,27 @@ export function Dialog({
           onAccessibilityEscape={onDismiss}
           style={[styles.frame, margins, { maxWidth }, isSheet && [styles.sheet, { paddingBottom: insets.bottom }]]}
         >
-          {!isHeaderHidden && (
-            <View style={[styles.header, isShort && styles.shortHeader]}>
-              <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={strings.common.close} onPress={onDismiss} />
-            </View>
-          )}
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+          <View style={styles.column}>
+            {!isHeaderHidden && (
+              <View style={[styles.header, isShort && styles.shortHeader]}>
+                <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={strings.common.close} onPress={onDismiss} />
+              </View>
+            )}
+            {isScrollable ? (
+              <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+            ) : (
+              <View style={[styles.content, styles.shrinkable]}>{children}</View>
+            )}
+            <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
+          </View>
+          {aside && (
+            <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+              {aside}
             </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.shrinkable]}>{children}</View>
           )}
-          <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
     </>
@@ -94,10 +103,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   frame: {
     width: '100%',
     flexShrink: 1,
+    flexDirection: 'row',
     borderRadius: RADIUS.card,
     backgroundColor: colors.elevated,
     boxShadow: shadows.popover,
   },
+  column: { flex: 1 },
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: {
     flexDirection: 'row',

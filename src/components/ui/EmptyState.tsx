@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
-import { Illustration } from './Illustration';
+import { Illustration, type IllustrationSubject } from './Illustration';
 
 const MAX_TEXT_WIDTH = 360;
 
 interface EmptyStateProps {
+  subject?: IllustrationSubject;
   icon: IconName;
   title: string;
   message?: string;
@@ -21,14 +23,22 @@ interface EmptyStateProps {
 }
 
 /** Fills its parent. It is also the layout of full-screen errors. */
-export function EmptyState({ icon, title, message, headingLevel = 2, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  subject,
+  icon,
+  title,
+  message,
+  headingLevel = 2,
+  children,
+}: EmptyStateProps): ReactElement {
   const { isShort } = useWindowLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
-      <Illustration icon={icon} />
+      {!isKeyboardVisible && <Illustration subject={subject} icon={icon} />}
       <View style={styles.details}>
         <AppText role="heading" aria-level={headingLevel} variant="cardTitle" style={styles.text}>
           {title}

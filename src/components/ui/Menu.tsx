@@ -31,8 +31,9 @@ function getPopoverFrame(
   const maxBottom = layout.height - insets.bottom - SPACING.sm;
   const contentHeight = itemCount * CONTROL_ROW_HEIGHT * layout.rowScale + SPACING.sm;
   const top = Math.max(minTop, Math.min(anchor.y + anchor.height + SPACING.xs, maxBottom - contentHeight));
-  const left = Math.max(insets.left + SPACING.sm, anchor.x + anchor.width - POPOVER_WIDTH);
-  return { top, left, maxHeight: maxBottom - top };
+  const width = POPOVER_WIDTH * layout.rowScale;
+  const left = Math.max(insets.left + SPACING.sm, anchor.x + anchor.width - width);
+  return { top, left, width, maxHeight: maxBottom - top };
 }
 
 /** A popover, or a bottom sheet in a compact window. */
@@ -41,7 +42,6 @@ export function Menu({ title, items, anchorRef, onClose }: MenuProps): ReactElem
   const layout = useWindowLayout();
   const insets = useSafeAreaInsets();
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
-
   const [isAnchorUnmounted, setIsAnchorUnmounted] = useState(false);
   const isDialog = layout.isCompact || isAnchorUnmounted;
 
@@ -49,7 +49,7 @@ export function Menu({ title, items, anchorRef, onClose }: MenuProps): ReactElem
     // A rotation can rebuild the list that held the anchor.
     setIsAnchorUnmounted(anchorRef.current === null);
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
-  }, [anchorRef, layout.width]);
+  }, [anchorRef, layout.width, insets]);
 
   const rows = (
     <View role="menu" aria-label={title} style={isDialog && styles.sheetRows}>

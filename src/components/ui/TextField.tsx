@@ -1,25 +1,38 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { countCharacters } from '@/domain/text';
 import { useDictionary } from '@/hooks/use-app-store';
+import { FormViewportContext } from '@/hooks/use-form-viewport';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
-export const MULTILINE_HEIGHT = 112;
+const MULTILINE_MIN_HEIGHT = 112;
+/** Longer text scrolls inside its field, which keeps the rest of the form within reach. */
+const MULTILINE_MAX_HEIGHT = 420;
+const LABEL_AND_FOOTER_HEIGHT = 56;
 
-interface TextFieldProps extends AppTextInputProps {
+interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   maxCharacterCount?: number;
   error?: string;
   /** `heading` is a large borderless input. It and `unlabeled` give `label` only to screen readers. */
   appearance?: 'labeled' | 'unlabeled' | 'heading';
+}
+
+/** A field that fits the viewport keeps its caret and its error above the keyboard. */
+function getMultilineHeights(viewportHeight: number): { minHeight: number; maxHeight: number } {
+  const availableHeight = Math.max(viewportHeight - LABEL_AND_FOOTER_HEIGHT, TOUCH_TARGET_SIZE);
+  return {
+    minHeight: Math.min(MULTILINE_MIN_HEIGHT, availableHeight),
+    maxHeight: Math.min(MULTILINE_MAX_HEIGHT, availableHeight),
+  };
 }
 
 export function TextField({
@@ -29,18 +42,28 @@ export function TextField({
   error,
   appearance = 'labeled',
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
+  const viewport = useContext(FormViewportContext);
+  const fieldRef = useRef<View>(null);
+  const [height, setHeight] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(text);
   const isNearLimit = maxCharacterCount !== undefined && characterCount >= maxCharacterCount * COUNTER_THRESHOLD_RATIO;
+  const multilineStyle = inputProps.multiline && [styles.multiline, viewport && getMultilineHeights(viewport.height)];
+
+  const scrollIntoView = useEffectEvent(() => fieldRef.current && viewport?.scrollToField(fieldRef.current));
+  useEffect(() => {
+    if (isFocused) scrollIntoView();
+  }, [isFocused, height, viewport?.height]);
+  useEffect(() => {
+    if (error !== undefined) scrollIntoView();
+  }, [error, height]);
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.field}>
       {appearance === 'labeled' && (
         <AppText aria-hidden variant="strongBody">
           {label}
@@ -49,16 +72,11 @@ export function TextField({
       <AppTextInput
         aria-label={label}
         text={text}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={appearance === 'heading' ? MAX_FONT_SCALE : undefined}
         style={[
-          appearance === 'heading' ? styles.heading : [styles.box, inputProps.multiline && styles.multiline],
+          appearance === 'heading' ? styles.heading : [styles.box, multilineStyle],
           isFocused && styles.focused,
           error !== undefined && (appearance === 'heading' ? styles.invalidHeading : styles.invalidBox),
           style,
@@ -90,7 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.nested,
   },
   multiline: {
-    minHeight: MULTILINE_HEIGHT,
+    minHeight: MULTILINE_MIN_HEIGHT,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     lineHeight: TEXT_VARIANTS.input.lineHeight,

@@ -18,7 +18,7 @@ export const common: typeof en.common = {
   joinDetails: (details) => details.filter(Boolean).join('、'),
   menuFor: (name) => `${name}のメニュー`,
   characterCount: (count, maxCount) => `${formatNumber(count)} / ${formatNumber(maxCount)}`,
-  tooLong: (maxCount) => `${formatNumber(maxCount)}文字以内で入力してください。`,
+  tooLong: (maxCount) => `${formatNumber(maxCount)}文字以内にしてください。`,
   unsavedTitle: '変更を保存しますか？',
   unsavedMessage: '保存しない場合、変更内容は失われます。',
   discard: '破棄',

@@ -11,7 +11,7 @@ export const settings: typeof en.settings = {
   attachments: '添付ファイル',
   fileCount: (count) => `${formatNumber(count)}件`,
   deleteAllData: 'すべてのデータを削除',
-  deleteAllTitle: 'すべてのデータを削除しますか？',
+  deleteAllTitle: 'すべてのデータを削除',
   deleteAllMessage: 'すべてのプロジェクト、タスク、添付ファイルをこの端末から削除します。この操作は元に戻せません。',
   confirmationWord: '削除',
   confirmationLabel: (word) => `確認のため「${word}」と入力してください`,
