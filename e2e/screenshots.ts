@@ -4,12 +4,13 @@ import { SCENES } from './scenes';
 import { createDriver } from './support/scene-driver';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const SIZES = [
-  [1194, 834],
-  [834, 1194],
-  [390, 844],
-  [844, 390],
-  [320, 700],
+/** Each window has the safe-area insets of a device of its size. */
+const WINDOWS = [
+  { width: 1194, height: 834, insets: { top: 24, bottom: 20 } },
+  { width: 834, height: 1194, insets: { top: 24, bottom: 20 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  { width: 320, height: 700, insets: { top: 24, bottom: 16 } },
 ];
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -29,7 +30,9 @@ async function captureLanguage(browser, name, language) {
   await SCENES[name](createDriver(page, language));
   await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
   const rows = COLOR_SCHEMES.map(() => []);
-  for (const [width, height] of SIZES) {
+  const session = await page.context().newCDPSession(page);
+  for (const { width, height, insets } of WINDOWS) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     for (const [index, colorScheme] of COLOR_SCHEMES.entries()) {
       await page.emulateMedia({ colorScheme });

@@ -14,6 +14,14 @@ export const HOME_SCENES = {
     });
     await app.launch();
   },
+  async 'home-crash'(app) {
+    await app.launchSample();
+    await app.page.getByRole('tablist').waitFor();
+    // The Agenda then throws while it renders its counts.
+    await app.page.evaluate(() => delete Intl.NumberFormat.prototype.format);
+    await app.press(app.strings.agenda.tab, 'tab');
+    await app.page.getByText(app.strings.startup.crashTitle).waitFor();
+  },
   async 'home-card-menu'(app) {
     await app.launchSample();
     await app.press(app.strings.common.menuFor('Portfolio site'));

@@ -63,6 +63,11 @@ export const TASK_SCENES = {
     await app.page.getByRole('textbox', { name: app.strings.tasks.title, exact: true }).fill('');
     await app.press(app.strings.common.save);
   },
+  async 'detail-memo-error'(app) {
+    await app.openSampleTask();
+    await app.page.getByRole('textbox', { name: app.strings.tasks.memo }).fill('Oak. '.repeat(2001));
+    await app.press(app.strings.common.save);
+  },
   async 'detail-menu'(app) {
     await app.openSampleTask();
     await app.press(app.strings.tasks.menu);
