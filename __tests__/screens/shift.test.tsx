@@ -23,11 +23,14 @@ async function openShiftDialog(menuLabel) {
   return services;
 }
 
-test('without a choice, the task and the unfinished tasks after it move one week later', async () => {
-  const services = await openShiftDialog('Menu for Sketch');
+test('the dialog shows the number of tasks that move and the new project end', async () => {
+  await openShiftDialog('Menu for Sketch');
   expect(screen.getByText('2 tasks will move')).toBeOnTheScreen();
   expect(screen.getByText('New project end: May 27, 2026')).toBeOnTheScreen();
+});
 
+test('without a choice, the task and the unfinished tasks after it move one week later', async () => {
+  const services = await openShiftDialog('Menu for Sketch');
   await press('Apply');
   expect(readStartDates(services)).toEqual(['2026-05-01', '2026-05-11', '2026-05-09', '2026-05-18']);
   expect(screen.getByText('2 tasks moved 7 days later')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { type DayRange, toEpochDay } from '@/domain/dates';
 import type { DateQuestion } from '@/domain/outline/outline-types';
 import { useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 
 interface DateQuestionFieldProps {
   question: DateQuestion;
@@ -38,5 +38,11 @@ export function DateQuestionField({ question, range, onSelect }: DateQuestionFie
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { gap: SPACING.xxs, padding: SPACING.md, borderRadius: RADIUS.field, backgroundColor: colors.selected },
+  field: {
+    gap: SPACING.xxs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.field,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.accent,
+  },
 }));

@@ -3,8 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { buildPreviewTree } from '@/domain/outline/outline-tasks';
 import type { OutlineError } from '@/domain/outline/outline-types';
 import type { ParsedOutline } from '@/domain/outline/parse-outline';
@@ -13,53 +11,25 @@ import { flattenTree } from '@/domain/task-tree';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
 
-import { DateQuestionField } from './DateQuestionField';
 import { OutlineHelp } from './OutlineHelp';
+import { type OutlineChoiceProps, OutlineNotices } from './OutlineNotices';
 import { OutlineErrorRow, OutlineTaskRow } from './OutlineRows';
 
 /** In viewport heights. Each edit renders every mounted row again, so few are mounted. */
 const RENDER_WINDOW_SIZE = 5;
 
-interface OutlinePreviewProps {
+interface OutlinePreviewProps extends OutlineChoiceProps {
   outline: ParsedOutline;
-  includesCaption: boolean;
-  onChangeIncludesCaption: (includesCaption: boolean) => void;
-  onSelectDate: (date: string) => void;
   onSelectError: (error: OutlineError) => void;
 }
 
 /** The tasks that the text describes. Its errors come first, so that one on a distant line is seen without scrolling. */
-export function OutlinePreview({
-  outline,
-  includesCaption,
-  onChangeIncludesCaption,
-  onSelectDate,
-  onSelectError,
-}: OutlinePreviewProps): ReactElement {
+export function OutlinePreview({ outline, onSelectError, ...choiceProps }: OutlinePreviewProps): ReactElement {
   const strings = useDictionary().outline;
-  const { entries, errors, warnings, exceededLimit, dateQuestion, captionLineNumber } = outline;
+  const { entries, errors, dateQuestion } = outline;
   const tree = buildPreviewTree(entries);
   const hasErrors = errors.length > 0;
   const errorSummary = dateQuestion?.selectedDate === null ? strings.chooseDate : strings.errorCount(errors.length);
-  const warningText = warnings.map(({ code, subjects }) => strings.warnings[code](subjects)).join('\n');
-
-  // Notices are hidden until the errors are fixed, so that they do not push the errors out of a small window.
-  const header = (
-    <View style={styles.notices}>
-      {exceededLimit && <Notice isWarning message={strings.limits[exceededLimit]} />}
-      {dateQuestion && (
-        <DateQuestionField question={dateQuestion} range={summarizeProject(tree).range} onSelect={onSelectDate} />
-      )}
-      {!hasErrors && warningText !== '' && <Notice message={warningText} />}
-      {captionLineNumber !== undefined && (!hasErrors || includesCaption) && (
-        <Notice message={strings.captionFound(captionLineNumber)}>
-          <View style={styles.captionSwitch}>
-            <SwitchRow label={strings.includeCaption} isOn={includesCaption} onChange={onChangeIncludesCaption} />
-          </View>
-        </Notice>
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -83,7 +53,7 @@ export function OutlinePreview({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={header}
+        ListHeaderComponent={<OutlineNotices outline={outline} range={summarizeProject(tree).range} {...choiceProps} />}
         ListEmptyComponent={OutlineHelp}
       />
     </>
@@ -99,7 +69,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginBottom: SPACING.xs + SPACING.xxs,
   },
-  notices: { gap: SPACING.sm, marginBottom: SPACING.sm },
-  // The row's own height already separates it from the message and the edge of the notice.
-  captionSwitch: { alignSelf: 'stretch', marginVertical: -SPACING.sm },
 });

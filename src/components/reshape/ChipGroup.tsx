@@ -40,5 +40,10 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs + SPACING.xxs, marginTop: SPACING.xxs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs + SPACING.xxs,
+    marginTop: SPACING.xs + SPACING.xxs,
+  },
 });

@@ -57,8 +57,9 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
   const candidates = listParentCandidates(records, node);
   const foldedQuery = foldText(normalizeLine(query));
   const matches = candidates.filter(({ task }) => foldText(task.title).includes(foldedQuery));
-  // The height ignores the query, so the search field stays in place while the user types.
-  const listHeight = Math.min(candidates.length, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT * rowScale;
+  const maxHeight = MAX_VISIBLE_ROW_COUNT * ROW_HEIGHT * rowScale;
+  // During a search the height is that of all candidates, so the field stays still as the matches change.
+  const height = query === '' ? undefined : candidates.length * ROW_HEIGHT * rowScale;
 
   const moveToParent = useSingleFlight(async (parentId: string) => {
     if (await moveTaskToParent(node.task.id, parentId)) onClose();
@@ -66,7 +67,7 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
 
   return (
     <Dialog
-      title={node.task.parentId === null ? structure.makeSubtask : structure.moveToParent}
+      title={node.task.parentId === null ? structure.chooseParent : structure.moveToParent}
       onDismiss={onClose}
       isScrollable={false}
     >
@@ -90,7 +91,7 @@ export function ParentPickerDialog({ node, onClose }: OverlayProps & { node: Tas
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<AppText color="secondaryText">{structure.noMatchingParents}</AppText>}
         contentContainerStyle={styles.listContent}
-        style={[styles.list, { height: listHeight }]}
+        style={[styles.list, { height, maxHeight }]}
       />
     </Dialog>
   );

@@ -5,6 +5,7 @@ import { TextField } from '@/components/ui/TextField';
 import { DAYS_PER_WEEK } from '@/domain/dates';
 import { MAX_SHIFT_COUNT, parseShiftAmount, SHIFT_UNITS, type ShiftUnit } from '@/domain/shift-amount';
 import { useDictionary } from '@/hooks/use-app-store';
+import { useIsShortWithKeyboard } from '@/hooks/use-keyboard';
 import { SPACING } from '@/theme/metrics';
 
 import { ChipGroup } from './ChipGroup';
@@ -34,6 +35,7 @@ interface ShiftAmountFieldProps {
 
 export function ShiftAmountField({ amount, onChange }: ShiftAmountFieldProps): ReactElement {
   const { shift, dates } = useDictionary();
+  const hasRoomForPresets = !useIsShortWithKeyboard();
   const isInvalid = amount.countText !== '' && getAmountInDays(amount) === null;
 
   function getPresetLabel(preset: Preset): string {
@@ -43,13 +45,15 @@ export function ShiftAmountField({ amount, onChange }: ShiftAmountFieldProps): R
 
   return (
     <>
-      <ChipGroup
-        label={shift.amount}
-        values={PRESETS}
-        selectedValue={amount.preset}
-        getLabel={getPresetLabel}
-        onSelect={(preset) => onChange({ ...amount, preset })}
-      />
+      {hasRoomForPresets && (
+        <ChipGroup
+          label={shift.amount}
+          values={PRESETS}
+          selectedValue={amount.preset}
+          getLabel={getPresetLabel}
+          onSelect={(preset) => onChange({ ...amount, preset })}
+        />
+      )}
       {amount.preset === 'other' && (
         <View style={styles.row}>
           <View style={styles.count}>

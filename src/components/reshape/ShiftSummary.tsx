@@ -17,12 +17,12 @@ interface ShiftSummaryProps {
 }
 
 /** What a shift will do, or why it cannot be applied. */
-export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): ReactElement {
+export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): ReactElement | null {
   const { shift, dates, errors } = useDictionary();
   const styles = useStyles();
   const { taskCount, skippedCount, projectRange } = preview;
 
-  if (!currentRange || !projectRange) return <Notice message={shift.noDatedTasks} />;
+  if (!currentRange || !projectRange) return null;
   if (taskCount === 0) return <Notice message={shift.onlyCompletedTasks} />;
   if (!isWithinDateLimits(projectRange)) return <Notice isWarning message={errors.dateOutOfRange} />;
 

@@ -50,7 +50,9 @@ export const outline = {
   example: 'Design\n    Measure the room\n    Sketch layouts\nInstallation\n    Fit the cabinets',
   preview: 'Preview',
   summary: (parentCount: number, subtaskCount: number) =>
-    `${formatCount(parentCount, 'parent task')}, ${formatCount(subtaskCount, 'subtask')}`,
+    subtaskCount === 0
+      ? formatCount(parentCount, 'task')
+      : `${formatCount(parentCount, 'parent task')}, ${formatCount(subtaskCount, 'subtask')}`,
   noteHelpTitle: 'From a note',
   noteHelp: 'One task per line. Indent a line, or number it 1.1, to make it a subtask. [x] marks it Completed.',
   sheetHelpTitle: 'From a spreadsheet',

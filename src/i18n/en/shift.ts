@@ -21,7 +21,6 @@ export const shift = {
   skippedCount: (count: number) => `${formatCount(count, 'Completed task')} will stay.`,
   projectEnd: (date: string) => `New project end: ${date}`,
   sameProjectEnd: (date: string) => `The project still ends on ${date}.`,
-  noDatedTasks: 'No task has dates yet. Add dates first, then shift them here.',
   onlyCompletedTasks: 'These tasks are all Completed. Include Completed tasks to move them.',
   apply: 'Apply',
   tasksShifted: (count: number, dayCount: number) => `${formatCount(count, 'task')} moved ${formatOffset(dayCount)}`,

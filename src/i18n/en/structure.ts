@@ -2,6 +2,7 @@ export const structure = {
   moveToParent: 'Move to another parent',
   makeParent: 'Make parent task',
   makeSubtask: 'Make subtask of…',
+  chooseParent: 'Choose a parent task',
   searchParents: 'Search parent tasks',
   noMatchingParents: 'No parent task matches. Try other words.',
   movedToParent: 'Task moved',

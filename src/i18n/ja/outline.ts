@@ -20,7 +20,9 @@ export const outline: typeof englishOutline = {
   example: '設計\n　採寸する\n　レイアウトを描く\n施工\n　収納を取り付ける',
   preview: 'プレビュー',
   summary: (parentCount, subtaskCount) =>
-    `親タスク${formatNumber(parentCount)}件、サブタスク${formatNumber(subtaskCount)}件`,
+    subtaskCount === 0
+      ? `タスク${formatNumber(parentCount)}件`
+      : `親タスク${formatNumber(parentCount)}件、サブタスク${formatNumber(subtaskCount)}件`,
   noteHelpTitle: 'メモアプリから',
   noteHelp: '1行が1つのタスクになります。字下げした行や「1.1」の行はサブタスクに、[x]を付けた行は完了になります。',
   sheetHelpTitle: '表計算ソフトから',
@@ -30,7 +32,7 @@ export const outline: typeof englishOutline = {
   chooseDate: '日付を選んでください',
   dateQuestion: (cell) => `「${cell}」はどの日付ですか？`,
   dateQuestionHelp: 'ほかの日付も同じように読み取ります。',
-  resolvedRange: (range) => `全体の期間：${range}`,
+  resolvedRange: (range) => `全体：${range}`,
   captionFound: (lineNumber) => `${lineNumber}行目は表のタイトルのようです。`,
   includeCaption: 'タスクとして追加する',
   errorLocation: (lineNumber, value) => `${lineNumber}行目：${value}`,

@@ -22,7 +22,6 @@ export const shift: typeof en.shift = {
   skippedCount: (count) => `完了した${formatNumber(count)}件はそのままです。`,
   projectEnd: (date) => `変更後の終了日：${date}`,
   sameProjectEnd: (date) => `プロジェクトの終了日は${date}のままです。`,
-  noDatedTasks: '日付のあるタスクがありません。先にタスクの日付を設定してください。',
   onlyCompletedTasks: '対象はすべて完了しています。ずらすには、「完了したタスクも含める」をオンにしてください。',
   apply: '適用',
   tasksShifted: (count, dayCount) => `${formatNumber(count)}件を${formatOffset(dayCount)}にしました`,

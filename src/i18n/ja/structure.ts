@@ -4,6 +4,7 @@ export const structure: typeof en.structure = {
   moveToParent: '別の親タスクへ移動',
   makeParent: '親タスクにする',
   makeSubtask: 'サブタスクにする…',
+  chooseParent: '親タスクを選択',
   searchParents: '親タスクを検索',
   noMatchingParents: '該当する親タスクはありません。キーワードを変えてお試しください。',
   movedToParent: '移動しました',
