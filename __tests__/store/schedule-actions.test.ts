@@ -31,8 +31,8 @@ function createRange(startDate, endDate) {
   return { startDay: toEpochDay(startDate), endDay: toEpochDay(endDate) };
 }
 
-test('a project shift leaves Completed and undated tasks, and is one write', async () => {
-  const { actions, services, project, readDates } = await loadSchedule();
+test('a project shift leaves Completed and undated tasks', async () => {
+  const { actions, project, readDates } = await loadSchedule();
   await actions.shiftDates({ projectId: project.id, scope: 'project', dayCount: 7, includesCompleted: false });
 
   expect(['A', 'B', 'C', 'D'].map(readDates)).toEqual([
@@ -41,6 +41,11 @@ test('a project shift leaves Completed and undated tasks, and is one write', asy
     [null, '2026-06-17'],
     [null, null],
   ]);
+});
+
+test('a project shift is one write', async () => {
+  const { actions, services, project } = await loadSchedule();
+  await actions.shiftDates({ projectId: project.id, scope: 'project', dayCount: 7, includesCompleted: false });
   expect(services.keyValueStore.writes).toHaveLength(1);
 });
 
@@ -66,6 +71,20 @@ test('after a resize, the offer shifts only the tasks from its old end', async (
     [null, '2026-06-13'],
     ['2026-06-06', '2026-06-07'],
   ]);
+});
+
+test.each([
+  ['a move', (actions, ids) => actions.moveTaskDates(ids.B, 2)],
+  ['a resize', (actions, ids) => actions.setTaskRange(ids.B, createRange('2026-06-05', '2026-06-12'))],
+])('after %s and the offered shift, Undo reverts both', async (_name, changeDates) => {
+  const { actions, ids, readDates, findToastAction } = await loadSchedule();
+  const originalDates = ['B', 'C', 'Parallel'].map(readDates);
+  await changeDates(actions, ids);
+  await findToastAction('Shift later tasks').run();
+
+  await findToastAction('Undo').run();
+
+  expect(['B', 'C', 'Parallel'].map(readDates)).toEqual(originalDates);
 });
 
 test.each([

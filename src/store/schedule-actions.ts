@@ -5,7 +5,7 @@ import { listLaterNodes, moveTaskDates, setTaskRange, shiftDates, shiftNodes, ty
 import type { Commit, Rule } from './commit-changes';
 import type { ToastAction } from './state';
 import type { StoreContext } from './store-context';
-import { commitWithUndo, createFollowUpRule } from './undo';
+import { commitWithUndo } from './undo';
 
 export interface ScheduleActions {
   /** A drag on the chart. `dayCount` is negative for earlier dates. */
@@ -20,10 +20,13 @@ function countChangedTasks(commit: Commit): number {
 }
 
 export function createScheduleActions(context: StoreContext): ScheduleActions {
-  function commitShift(rule: Rule, dayCount: number): Promise<Commit | null> {
-    return commitWithUndo(context, rule, (commit) => ({
-      message: (strings) => strings.shift.tasksShifted(countChangedTasks(commit), dayCount),
-    }));
+  function commitShift(rule: Rule, dayCount: number, precedingCommit?: Commit): Promise<Commit | null> {
+    return commitWithUndo(
+      context,
+      rule,
+      (commit) => ({ message: (strings) => strings.shift.tasksShifted(countChangedTasks(commit), dayCount) }),
+      precedingCommit,
+    );
   }
 
   /** If `commit` made the task end later, offers the same delay for the tasks from the old day of `movedEdge` onward. */
@@ -35,8 +38,8 @@ export function createScheduleActions(context: StoreContext): ScheduleActions {
     if (laterNodes.length === 0) return [];
 
     const dayCount = newRange.endDay - oldRange.endDay;
-    const rule = createFollowUpRule(commit, () => shiftNodes(laterNodes, dayCount));
-    return [{ label: (strings) => strings.shift.shiftLaterTasks, run: () => commitShift(rule, dayCount) }];
+    const rule: Rule = () => shiftNodes(laterNodes, dayCount);
+    return [{ label: (strings) => strings.shift.shiftLaterTasks, run: () => commitShift(rule, dayCount, commit) }];
   }
 
   return {
