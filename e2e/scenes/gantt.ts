@@ -11,8 +11,16 @@ async function openSampleChart(app, scale) {
   await openChart(app, scale);
 }
 
-function getDemolitionBar(app) {
-  return app.page.getByTestId(/^gantt-bar-/).filter({ hasText: /Demolition|解体工事/ });
+/** Drags a bar of the sample project two days to the right, and leaves the finger down. */
+async function dragSampleBar(app) {
+  await openSampleChart(app);
+  const from = await getCenter(app.page.getByTestId(/^gantt-bar-/).filter({ hasText: /Demolition|解体工事/ }));
+  const touchscreen = await createTouchscreen(app.page);
+  await touchscreen.start(from);
+  await app.page.getByTestId('gantt-lifted-bar').waitFor();
+  await touchscreen.move({ x: from.x + 72, y: from.y });
+  await app.page.getByText('+2').waitFor();
+  return touchscreen;
 }
 
 export const GANTT_SCENES = {
@@ -36,11 +44,11 @@ export const GANTT_SCENES = {
     await app.openSampleTask();
     await openChart(app);
   },
+  // A resized window cancels the drag, so the other sizes show the selected bar with its handles.
+  'gantt-dragged-bar': dragSampleBar,
   async 'gantt-moved-bar'(app) {
-    await openSampleChart(app);
-    const from = await getCenter(getDemolitionBar(app));
-    const touchscreen = await createTouchscreen(app.page);
-    await touchscreen.drag(from, { x: from.x + 72, y: from.y }, { holdMs: 700 });
+    const touchscreen = await dragSampleBar(app);
+    await touchscreen.end();
     await app.page.getByRole('button', { name: app.strings.common.undo }).waitFor();
   },
 };

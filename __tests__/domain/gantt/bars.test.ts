@@ -5,6 +5,7 @@ import {
   getBarSpan,
   getCompletedWidth,
   getLabelPlacement,
+  getOutsideLabelWidth,
   getPinnedWidth,
 } from '@/domain/gantt/bar-layout';
 import { findDrag, getAutoScrollSpeed, getDraggedRange } from '@/domain/gantt/drag';
@@ -43,6 +44,13 @@ describe('layout', () => {
 
   test('a title precedes a bar at the end of the timeline', () => {
     expect(getLabelPlacement(timeline, createRange(95, 97), createRange(20, 99), 100)).toBe('before');
+  });
+
+  test.each([
+    ['after', { left: 900, width: 20 }, 70],
+    ['before', { left: 60, width: 900 }, 50],
+  ])('a title %s its bar ends within the timeline', (placement, span, expectedWidth) => {
+    expect(getOutsideLabelWidth(timeline, span, placement)).toBe(expectedWidth);
   });
 
   test('only a bar whose start is scrolled away has a pinned width', () => {

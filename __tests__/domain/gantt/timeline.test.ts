@@ -12,6 +12,7 @@ import {
   getFirstWholeWeek,
   getNextScale,
   getSpan,
+  isDayWhole,
 } from '@/domain/gantt/timeline';
 
 const VIEWPORT_WIDTH = 854;
@@ -89,6 +90,13 @@ test('Fit contains every range within the viewport', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('the ends of Fit clip only the days around its range', () => {
+  const range = createRange('2026-04-20', '2026-05-23');
+  const timeline = createScaledTimeline('fit', range);
+  const days = [range.startDay - 1, range.startDay, range.endDay, range.endDay + 1];
+  expect(days.map((day) => isDayWhole(timeline, day))).toEqual([false, true, true, false]);
 });
 
 test('every header period in Fit has room for its label', () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getBarSpan, getCompletedWidth } from '@/domain/gantt/bar-layout';
+import { getBarSpan, getCompletedWidth, getOutsideLabelWidth } from '@/domain/gantt/bar-layout';
 
 import type { ChartLayout } from './chart-layout';
 import { ChartBar } from './ChartBar';
@@ -34,6 +34,7 @@ export function BarLayer({ bars, layout, onOpenRow, onCommitDrag }: BarLayerProp
         completedWidth={getCompletedWidth(timeline, range, span, completedRatio)}
         rowScale={rowScale}
         labelPlacement={placement}
+        outsideLabelWidth={getOutsideLabelWidth(timeline, span, placement)}
         isContentPinned={pinnedWidth > 0}
         isLifted={isLifted}
         onOpenRow={onOpenRow}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { type LabelPlacement, MAX_OUTSIDE_LABEL_WIDTH, OUTSIDE_LABEL_GAP } from '@/domain/gantt/bar-layout';
+import { type LabelPlacement, OUTSIDE_LABEL_GAP } from '@/domain/gantt/bar-layout';
 import type { ItemRow } from '@/domain/gantt/rows';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
@@ -23,6 +23,7 @@ interface ChartBarProps extends RowHandlers {
   completedWidth: number;
   rowScale: number;
   labelPlacement: LabelPlacement;
+  outsideLabelWidth: number;
   /** True while the viewport's edge shows the icon and the inner title. */
   isContentPinned: boolean;
   /** True while a copy of the bar follows the finger. */
@@ -35,7 +36,7 @@ function ignoreLongPress(): void {}
 /** A bar in its touch target, which is wider than a short bar. */
 export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactElement {
   const { row, top, left, width, completedWidth, rowScale, labelPlacement, isContentPinned, isLifted } = props;
-  const { onOpenRow, onCommitDrag } = props;
+  const { outsideLabelWidth, onOpenRow, onCommitDrag } = props;
   const strings = useDictionary();
   const today = useAppState((state) => state.today);
   const padding = Math.max(TOUCH_TARGET_SIZE - width, 0) / 2;
@@ -69,6 +70,8 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
           numberOfLines={1}
           style={[
             styles.label,
+            // A single line of text is otherwise limited to its parent's width in a browser.
+            { width: outsideLabelWidth, maxWidth: outsideLabelWidth },
             labelPlacement === 'after' ? { left: labelInset } : { right: labelInset, textAlign: 'right' },
           ]}
         >
@@ -82,10 +85,5 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
 const styles = StyleSheet.create({
   target: { position: 'absolute', justifyContent: 'center' },
   liftedOrigin: { opacity: LIFTED_ORIGIN_OPACITY },
-  label: {
-    position: 'absolute',
-    width: MAX_OUTSIDE_LABEL_WIDTH,
-    maxWidth: MAX_OUTSIDE_LABEL_WIDTH,
-    pointerEvents: 'none',
-  },
+  label: { position: 'absolute', pointerEvents: 'none' },
 });

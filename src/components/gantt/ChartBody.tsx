@@ -96,6 +96,7 @@ export function ChartBody(props: ChartBodyProps): ReactElement {
                   titleWidth={titleWidth}
                   isExpanded={isRowExpanded(row.id)}
                   isHighlighted={row.id === highlightedRowId || row.id === selectedRowId}
+                  isLast={row === rows.at(-1)}
                   onSetExpanded={onSetRowExpanded}
                   onOpenRow={openRow}
                   onCommitDrag={onCommitDrag}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { DayRange, EpochDay } from '@/domain/dates';
 import { getDayOfMonth, listPeriods } from '@/domain/gantt/periods';
-import { getDayX, type Span } from '@/domain/gantt/timeline';
+import { getDayX, isDayWhole, type Span } from '@/domain/gantt/timeline';
 import { getDayKind } from '@/domain/holidays';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -65,7 +65,8 @@ export function DayCells({ layout, markedRange }: DayCellsProps): ReactNode {
   const mountedDays = useMountedDays();
   const today = useAppState((state) => state.today);
   const showsHolidays = useAppState((state) => state.settings.showJapaneseHolidays);
-  return listPeriods(mountedDays, 'day').map(({ startDay: day }) => (
+  const days = listPeriods(mountedDays, 'day').filter(({ startDay }) => isDayWhole(layout.timeline, startDay));
+  return days.map(({ startDay: day }) => (
     <DayCell
       key={day}
       day={day}

@@ -1,13 +1,14 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { EdgeMarker } from '@/domain/gantt/bar-layout';
 import type { ItemRow } from '@/domain/gantt/rows';
 import { useDictionary } from '@/hooks/use-app-store';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { Dictionary } from '@/i18n/dictionaries';
-import { ICON_SIZE, SPACING } from '@/theme/metrics';
+import { ICON_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 
 import { BarContent } from './BarShape';
 import type { ChartLayout } from './chart-layout';
@@ -27,8 +28,9 @@ interface EdgeItemProps {
 const MarkerLabel = memo(function MarkerLabel(props: EdgeItemProps & EdgeMarker): ReactElement {
   const { row, top, height, side } = props;
   const strings = useDictionary();
+  const styles = useStyles();
   return (
-    <View style={[styles.marker, styles[side], { top, height }]}>
+    <View style={[styles.marker, styles[side], { top: top + height / 4, height: height / 2 }]}>
       <Icon name={`chevron-${side}`} size={ICON_SIZE.sm} color={row.status} />
       <AppText variant="caption" color="secondaryText" isScaleLimited>
         {formatMarkerDate(props, strings)}
@@ -41,6 +43,7 @@ const PinnedLabel = memo(function PinnedLabel(
   props: EdgeItemProps & { width: number; hasTitle: boolean },
 ): ReactElement {
   const { row, top, height, width, hasTitle } = props;
+  const styles = useStyles();
   return (
     <View style={[styles.pinnedLabel, { top, height, width }]}>
       <BarContent row={row} hasTitle={hasTitle} />
@@ -70,6 +73,7 @@ function EdgeLabels({ bars, layout }: EdgeLayerProps): ReactNode {
  * away. It lies above the horizontal scroll view, so it cannot lag behind a fling, and it takes no touches.
  */
 export function EdgeLayer({ bars, layout }: EdgeLayerProps): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.layer, { left: layout.titleWidth }]}>
       <EdgeLabels bars={bars} layout={layout} />
@@ -77,11 +81,12 @@ export function EdgeLayer({ bars, layout }: EdgeLayerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  marker: { position: 'absolute', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  left: { left: 0, flexDirection: 'row' },
-  right: { right: 0, flexDirection: 'row-reverse' },
+  // The background keeps the today line out of the date.
+  marker: { position: 'absolute', alignItems: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.card },
+  left: { left: SPACING.xs, flexDirection: 'row', paddingRight: SPACING.sm },
+  right: { right: SPACING.xs, flexDirection: 'row-reverse', paddingLeft: SPACING.sm },
   pinnedLabel: {
     position: 'absolute',
     flexDirection: 'row',
@@ -89,4 +94,4 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingLeft: SPACING.sm,
   },
-});
+}));

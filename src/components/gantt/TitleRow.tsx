@@ -27,12 +27,14 @@ interface TitleRowProps extends RowHandlers {
   titleWidth: number;
   isExpanded: boolean;
   isHighlighted: boolean;
+  isLast: boolean;
   onSetExpanded: (rowId: string, isExpanded: boolean) => void;
 }
 
 /** A row's title, and the divider and highlight that run behind its part of the timeline. */
 export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactElement {
-  const { row, top, height, titleWidth, isExpanded, isHighlighted, onOpenRow, onSetExpanded, onCommitDrag } = props;
+  const { row, top, height, titleWidth, isExpanded, isHighlighted, isLast } = props;
+  const { onOpenRow, onSetExpanded, onCommitDrag } = props;
   const strings = useDictionary();
   const styles = useStyles();
   const today = useAppState((state) => state.today);
@@ -47,10 +49,18 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
     progress && strings.projects.progressCount(progress),
     overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount),
   ].filter((detail) => typeof detail === 'string');
-  const hasDivider = top > 0 && (!isNested || row.range === null);
+  const hasTopDivider = top > 0 && (!isNested || row.range === null);
 
   return (
-    <View style={[styles.row, { top, height }, hasDivider && styles.divider, isHighlighted && styles.highlight]}>
+    <View
+      style={[
+        styles.row,
+        { top, height },
+        hasTopDivider && styles.topDivider,
+        isLast && styles.bottomDivider,
+        isHighlighted && styles.highlight,
+      ]}
+    >
       <Touchable
         aria-label={strings.common.joinDetails(details)}
         onPress={() => onOpenRow(row)}
@@ -99,7 +109,8 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { position: 'absolute', left: 0, right: 0 },
-  divider: { borderTopWidth: BORDER_WIDTH.thin, borderColor: colors.divider },
+  bottomDivider: { borderBottomWidth: BORDER_WIDTH.thin, borderColor: colors.divider },
+  topDivider: { borderTopWidth: BORDER_WIDTH.thin, borderColor: colors.divider },
   highlight: { backgroundColor: withOpacity(colors.accent, HIGHLIGHT_OPACITY) },
   cell: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   pressedCell: { backgroundColor: colors.fillPressed },

@@ -7,7 +7,7 @@ const MIN_BAR_WIDTH = 3;
 /** The space inside a bar that its padding and status icon take. */
 export const BAR_ICON_SPACE = 32;
 export const OUTSIDE_LABEL_GAP = 10;
-export const MAX_OUTSIDE_LABEL_WIDTH = 240;
+const MAX_OUTSIDE_LABEL_WIDTH = 240;
 /** With this much room a title stays inside its bar, truncated if it is longer. */
 const MIN_TRUNCATED_LABEL_WIDTH = 200;
 
@@ -73,6 +73,12 @@ export function getEdgeMarker(range: DayRange, visibleDays: DayRange): EdgeMarke
 export function getPinnedWidth(timeline: Timeline, range: DayRange, visibleDays: DayRange): number | null {
   const isStartHidden = range.startDay <= visibleDays.startDay && range.endDay >= visibleDays.startDay;
   return isStartHidden ? (range.endDay - visibleDays.startDay) * timeline.dayWidth : null;
+}
+
+/** Returns the width of a label beside the bar at `span`. It ends within the timeline, which does not scroll in Fit. */
+export function getOutsideLabelWidth(timeline: Timeline, span: Span, placement: LabelPlacement): number {
+  const space = placement === 'before' ? span.left : timeline.width - span.left - span.width;
+  return clamp(space - OUTSIDE_LABEL_GAP, 0, MAX_OUTSIDE_LABEL_WIDTH);
 }
 
 /** A label is `none` where it would reach from an off-screen bar into the viewport, over the bar's edge marker. */

@@ -97,6 +97,11 @@ export function getDaysInSpan(timeline: Timeline, { left, width }: Span): DayRan
   return { startDay: Math.floor(getDayAt(timeline, left)), endDay: Math.ceil(getDayAt(timeline, left + width)) - 1 };
 }
 
+/** False if an end of the timeline clips `day`, as in Fit. */
+export function isDayWhole(timeline: Timeline, day: EpochDay): boolean {
+  return getDayX(timeline, day) >= 0 && getDayX(timeline, day + 1) <= timeline.width;
+}
+
 /** Returns the first week that starts at or after `x`. */
 export function getFirstWholeWeek(timeline: Timeline, x: number): DayRange {
   return getPeriod(Math.ceil(getDayAt(timeline, x)) + DAYS_PER_WEEK - 1, 'week');
