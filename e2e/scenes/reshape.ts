@@ -1,5 +1,3 @@
-import { createEntries } from '../../__tests__/support/plans';
-
 const OUTLINES = {
   en: 'Phase\tTask\tStart\tEnd\tStatus\nDesign\tMeasure the room\t2026-06-01\t2026-06-02\tCompleted\n\tSketch layouts\t2026-06-03\t2026-06-09\nBuild\tFit cabinets\t2026-06-10\t2026-06-16',
   ja: '1. 設計\n1.1 現地採寸\n1.2 レイアウト案の作成\n2. 施工\n2.1 配管・配線\n2.1.1 水道の止栓',
@@ -25,14 +23,8 @@ async function openTaskMenuItem(app, itemName) {
   await app.chooseFromMenu(app.strings.tasks.menu, itemName);
 }
 
-/** Opens a project with long titles, and a parent without dates as its last task. */
-async function openLongPlan(app) {
-  await app.launch({ entries: createEntries([app.createLongPlan()]) });
-  await app.openFirstProject();
-}
-
 async function openLongTaskMenuItem(app, rowIndex, itemName) {
-  await openLongPlan(app);
+  await app.openLongProject();
   await app.openRow(rowIndex);
   await app.chooseFromMenu(app.strings.tasks.menu, itemName);
 }
@@ -76,7 +68,7 @@ export const RESHAPE_SCENES = {
     await app.page.getByRole('textbox', { name: app.strings.structure.searchParents }).fill('zzz');
   },
   async 'duplicate-project-long-text'(app) {
-    await openLongPlan(app);
+    await app.openLongProject();
     await app.chooseFromMenu(app.strings.projects.menu, app.strings.structure.duplicateProject);
   },
   async 'duplicate-project'(app) {

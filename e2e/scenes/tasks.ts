@@ -1,10 +1,3 @@
-import { createEntries } from '../../__tests__/support/plans';
-
-async function openLongProject(app) {
-  await app.launch({ entries: createEntries([app.createLongPlan()]) });
-  await app.openFirstProject();
-}
-
 async function openDateDialog(app) {
   await app.openSampleTask();
   await app.press(new RegExp(`^${app.strings.dates.startDate},`));
@@ -13,7 +6,7 @@ async function openDateDialog(app) {
 export const TASK_SCENES = {
   list: (app) => app.openSampleProject(),
   'list-empty': (app) => app.openPlan([]),
-  'list-long-text': openLongProject,
+  'list-long-text': (app) => app.openLongProject(),
   async 'list-menu'(app) {
     await app.openSampleProject();
     await app.press(app.strings.projects.menu);
@@ -52,7 +45,7 @@ export const TASK_SCENES = {
     await app.openRow(4);
   },
   async 'detail-long-text'(app) {
-    await openLongProject(app);
+    await app.openLongProject();
     await app.openRow(1);
   },
   async 'detail-errors'(app) {

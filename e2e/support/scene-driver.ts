@@ -32,6 +32,11 @@ export function createDriver(page, language) {
       await driver.launch({ entries: createEntries([createPlan(outlines, projectFields)]) });
       await driver.openFirstProject();
     },
+    /** Opens a project with long titles, whose last task is a parent without dates. */
+    async openLongProject() {
+      await driver.launch({ entries: createEntries([driver.createLongPlan()]) });
+      await driver.openFirstProject();
+    },
     openRow: (index) =>
       page
         .getByTestId(/^task-row-/)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/reshape/ChipGroup';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LiveText } from '@/components/ui/LiveText';
 import { type DayRange, toEpochDay } from '@/domain/dates';
 import type { DateQuestion } from '@/domain/outline/outline-types';

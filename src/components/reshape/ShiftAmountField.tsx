@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextField } from '@/components/ui/TextField';
 import { DAYS_PER_WEEK } from '@/domain/dates';
 import { MAX_SHIFT_COUNT, parseShiftAmount, SHIFT_UNITS, type ShiftUnit } from '@/domain/shift-amount';
 import { useDictionary } from '@/hooks/use-app-store';
 import { useIsShortWithKeyboard } from '@/hooks/use-keyboard';
 import { SPACING } from '@/theme/metrics';
-
-import { ChipGroup } from './ChipGroup';
 
 const PRESETS = [1, 3, DAYS_PER_WEEK, 2 * DAYS_PER_WEEK, 'other'] as const;
 

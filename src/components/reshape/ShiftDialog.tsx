@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Dialog } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -14,7 +15,6 @@ import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SPACING } from '@/theme/metrics';
 
-import { ChipGroup } from './ChipGroup';
 import { DEFAULT_SHIFT_AMOUNT, getAmountInDays, ShiftAmountField } from './ShiftAmountField';
 import { ShiftSummary } from './ShiftSummary';
 

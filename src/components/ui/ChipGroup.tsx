@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Value> {
   label: string;
