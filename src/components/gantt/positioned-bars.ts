@@ -14,6 +14,9 @@ import { shiftRange } from '@/domain/shift';
 import type { ChartLayout, PositionedRow } from './chart-layout';
 import type { ActiveDrag } from './use-bar-drag';
 
+/** No title is wider than this multiple of its estimated width. */
+const MAX_TEXT_WIDTH_RATIO = 2;
+
 /** The bar of a mounted row. Nothing in it depends on the horizontal position. */
 export interface PositionedBar {
   row: ItemRow;
@@ -51,9 +54,10 @@ export function getBarLabel(bar: PositionedBar, layout: ChartLayout, visibleDays
   const { row, range, isLifted } = bar;
   const { timeline, viewportWidth, rowScale } = layout;
   if (row.progress || isLifted) return { placement: 'none', pinnedWidth: 0 };
-  const pinnedWidth = Math.min(getPinnedWidth(timeline, range, visibleDays) ?? 0, viewportWidth);
-  return {
-    placement: getLabelPlacement(timeline, range, visibleDays, estimateTextWidth(row.title) * rowScale),
-    pinnedWidth: pinnedWidth >= BAR_ICON_SPACE ? pinnedWidth : 0,
-  };
+  const textWidth = estimateTextWidth(row.title) * rowScale;
+  const placement = getLabelPlacement(timeline, range, visibleDays, textWidth);
+  // Limited to what the content can fill, the width stays the same for most scrolled days.
+  const maxContentWidth = BAR_ICON_SPACE + (placement === 'inside' ? textWidth * MAX_TEXT_WIDTH_RATIO : 0);
+  const pinnedWidth = Math.min(getPinnedWidth(timeline, range, visibleDays) ?? 0, viewportWidth, maxContentWidth);
+  return { placement, pinnedWidth: pinnedWidth >= BAR_ICON_SPACE ? pinnedWidth : 0 };
 }
