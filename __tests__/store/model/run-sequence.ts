@@ -63,7 +63,8 @@ async function callAction(app, commandName, args) {
 
   const { toast } = app.store.getState();
   const newToast = toast === previousToast ? null : toast;
-  if (newToast?.actions) app.tasksBeforeUndo = previousTasks;
+  // A follow-up's Undo also reverts the action that offered it.
+  if (newToast?.actions && commandName !== 'runToastAction') app.tasksBeforeUndo = previousTasks;
   if (commandName === 'importAttachments') return result === null && !newToast?.isError;
   const isAcknowledged = result !== null && result !== false;
   if (!isAcknowledged) assert(newToast?.isError, `${commandName} failed without an error toast`);

@@ -44,6 +44,6 @@ export function ProjectTitle({ name, isLarge, summary }: ProjectTitleProps): Rea
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  summary: { flexShrink: 0 },
+  summary: { flexShrink: 0, marginRight: SPACING.md },
   name: { flexShrink: 1 },
 });

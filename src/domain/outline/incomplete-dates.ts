@@ -1,5 +1,5 @@
 import type { EpochDay } from '@/domain/dates';
-import { MONTHS_PER_YEAR, toMonthIndex } from '@/domain/months';
+import { getYear, MONTHS_PER_YEAR } from '@/domain/months';
 
 import {
   createDate,
@@ -85,8 +85,7 @@ function listPlausibleReadings(rows: readonly DateCells[], today: EpochDay): Dat
     const writtenDate = parseWrittenDate(cell);
     if (writtenDate) writtenDates.set(cell, writtenDate);
   }
-  const currentYear = Math.floor(toMonthIndex(today) / MONTHS_PER_YEAR);
-  const years = YEAR_OFFSETS.map((offset) => currentYear + offset);
+  const years = YEAR_OFFSETS.map((offset) => getYear(today) + offset);
   const allReadings = DATE_ORDERS.flatMap((order) => listReadings(rows, writtenDates, order, years));
   const readings = [
     ...new Map(allReadings.map((reading) => [JSON.stringify([...reading.values()]), reading])).values(),
