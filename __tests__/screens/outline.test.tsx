@@ -56,6 +56,13 @@ test('one tap gives dates their year, across New Year', async () => {
   expect(readStoredTask(services, 'Order')).toMatchObject({ startDate: '2026-12-21', endDate: '2027-01-08' });
 });
 
+test('an answer does not apply to a question about another cell', async () => {
+  await pasteOutline('Order\t6/1');
+  await press('Jun 1, 2026', 'radio');
+  await enterText('Outline', 'Order\t1/6\t1/9');
+  expect(screen.getByText('Choose a date to add these tasks')).toBeOnTheScreen();
+});
+
 test('the title of a sheet is added only on request', async () => {
   const services = await pasteOutline('Kitchen plan\nOrder\t2026-06-01\nBuild\t2026-06-08');
   expect(screen.getByRole('button', { name: 'Add 2 tasks' })).toBeOnTheScreen();

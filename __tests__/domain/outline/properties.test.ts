@@ -3,15 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { toEpochDay, toIsoDate } from '@/domain/dates';
 import { createOutlineTasks } from '@/domain/outline/outline-tasks';
-import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
+import { canAddOutline } from '@/domain/outline/parse-outline';
 import { EMPTY_RECORDS } from '@/domain/records';
 import { taskSchema } from '@/domain/schemas';
 
-import { parseTasks, toSheetText } from '../../support/outline';
+import { parseTasks, parseWithAnswer, toSheetText } from '../../support/outline';
 import { PROPERTY_OPTIONS, taskFieldsArbitrary } from '../../support/plan-arbitraries';
 
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 2_000 };
-const today = toEpochDay('2026-05-01');
 const FRAGMENTS = [
   ...['\n', '\n', '\n', '\r\n', '\t', '\t', '\t', ' ', '　', '"', ',', '|', '\u200B'],
   ...['- ', '# ', '1. ', '1.1 ', '1', '[x] ', '・', '---'],
@@ -30,9 +29,7 @@ const textArbitrary = fc
 
 /** Parses `text` with the first answer to its date question. */
 function parseWithFirstAnswer(text) {
-  const [selectedDate = null] =
-    parseOutline(text, { dateChoice: { today, selectedDate: null } }).dateQuestion?.options ?? [];
-  return parseOutline(text, { dateChoice: { today, selectedDate } });
+  return parseWithAnswer(text, parseWithAnswer(text).dateQuestion?.options[0]);
 }
 
 test('parseOutline never throws', () => {
@@ -87,8 +84,8 @@ test('consecutive tasks within eleven months, written without years, are restore
       const ranges = durations.map((duration) => [toIsoDate(day), toIsoDate((day += duration))]);
       const removeYear = (date) => date.replace(/^\d+-(\d+)-(\d+)$/, '$1月$2日');
       const text = toSheetText(...ranges.map((range) => ['Order', ...range.map(removeYear)]));
-      const tasks = parseTasks(text, { dateChoice: { today, selectedDate: ranges[0][0] } });
-      expect(tasks.map(([, startDate, endDate]) => [startDate, endDate])).toEqual(ranges);
+      const { entries } = parseWithAnswer(text, ranges[0][0]);
+      expect(entries.map(({ fields }) => [fields.startDate, fields.endDate])).toEqual(ranges);
     }),
     PROPERTY_OPTIONS,
   );

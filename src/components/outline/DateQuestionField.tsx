@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LiveText } from '@/components/ui/LiveText';
 import { type DayRange, toEpochDay } from '@/domain/dates';
-import type { DateQuestion } from '@/domain/outline/outline-types';
+import type { DateAnswer, DateQuestion } from '@/domain/outline/outline-types';
 import { useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
@@ -13,11 +13,11 @@ interface DateQuestionFieldProps {
   question: DateQuestion;
   /** The range of the previewed tasks. */
   range: DayRange | null;
-  onSelect: (date: string) => void;
+  onAnswer: (answer: DateAnswer) => void;
 }
 
 /** Offers the dates that an incomplete date can mean, and then shows the range that follows from the answer. */
-export function DateQuestionField({ question, range, onSelect }: DateQuestionFieldProps): ReactElement {
+export function DateQuestionField({ question, range, onAnswer }: DateQuestionFieldProps): ReactElement {
   const { outline, dates } = useDictionary();
   const styles = useStyles();
   const { cell, options, selectedDate } = question;
@@ -28,7 +28,7 @@ export function DateQuestionField({ question, range, onSelect }: DateQuestionFie
         values={options}
         selectedValue={selectedDate}
         getLabel={(date) => dates.formatDate(toEpochDay(date))}
-        onSelect={onSelect}
+        onSelect={(date) => onAnswer({ cell, date })}
       />
       <LiveText variant="caption" color="secondaryText">
         {selectedDate !== null && range ? outline.resolvedRange(dates.formatRange(range)) : outline.dateQuestionHelp}

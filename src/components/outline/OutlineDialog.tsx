@@ -6,7 +6,7 @@ import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Dialog } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
 import { findErrorRange, splitLines, type TextRange } from '@/domain/outline/outline-lines';
-import type { OutlineError, OutlineOptions } from '@/domain/outline/outline-types';
+import type { DateAnswer, OutlineError, OutlineOptions } from '@/domain/outline/outline-types';
 import { canAddOutline, parseOutline } from '@/domain/outline/parse-outline';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
 import type { OverlayProps } from '@/hooks/use-overlay';
@@ -42,13 +42,13 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
   const confirmLeave = useConfirmLeave();
   const today = useAppState((state) => state.today);
   const [text, setText] = useState('');
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [dateAnswer, setDateAnswer] = useState<DateAnswer | null>(null);
   const [includesCaption, setIncludesCaption] = useState(false);
   // Cleared at the next edit or cursor move, because a controlled selection would hold the cursor in place.
   const [requestedSelection, setRequestedSelection] = useState<TextRange>();
   const inputRef = useRef<TextInput>(null);
   const previewText = usePreviewText(text);
-  const options: OutlineOptions = { dateChoice: { today, selectedDate }, includesCaption };
+  const options: OutlineOptions = { dateChoice: { today, answer: dateAnswer }, includesCaption };
   const previewedOutline = parseOutline(previewText, options);
   // On a phone the keyboard leaves too little room for the example before a paste, and for the preview after it.
   const hasRoomForKeyboard = !isCompact && !isShort;
@@ -124,7 +124,7 @@ export function OutlineDialog({ projectId, onAdded, onClose }: OutlineDialogProp
             outline={previewedOutline}
             includesCaption={includesCaption}
             onChangeIncludesCaption={setIncludesCaption}
-            onSelectDate={setSelectedDate}
+            onAnswerDateQuestion={setDateAnswer}
             onSelectError={selectError}
           />
         </View>

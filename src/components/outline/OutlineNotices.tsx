@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { DayRange } from '@/domain/dates';
+import type { DateAnswer } from '@/domain/outline/outline-types';
 import type { ParsedOutline } from '@/domain/outline/parse-outline';
 import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING } from '@/theme/metrics';
@@ -13,7 +14,7 @@ import { DateQuestionField } from './DateQuestionField';
 export interface OutlineChoiceProps {
   includesCaption: boolean;
   onChangeIncludesCaption: (includesCaption: boolean) => void;
-  onSelectDate: (date: string) => void;
+  onAnswerDateQuestion: (answer: DateAnswer) => void;
 }
 
 interface OutlineNoticesProps extends OutlineChoiceProps {
@@ -28,7 +29,7 @@ export function OutlineNotices({
   range,
   includesCaption,
   onChangeIncludesCaption,
-  onSelectDate,
+  onAnswerDateQuestion,
 }: OutlineNoticesProps): ReactElement | null {
   const strings = useDictionary().outline;
   const { errors, warnings, exceededLimit, dateQuestion, captionLineNumber } = outline;
@@ -40,7 +41,7 @@ export function OutlineNotices({
   return (
     <View style={styles.notices}>
       {exceededLimit && <Notice isWarning message={strings.limits[exceededLimit]} />}
-      {dateQuestion && <DateQuestionField question={dateQuestion} range={range} onSelect={onSelectDate} />}
+      {dateQuestion && <DateQuestionField question={dateQuestion} range={range} onAnswer={onAnswerDateQuestion} />}
       {showsWarnings && (
         <Notice message={warnings.map(({ code, subjects }) => strings.warnings[code](subjects)).join('\n')} />
       )}

@@ -17,7 +17,7 @@ export const OutlineTaskRow = memo(function OutlineTaskRow({ node }: { node: Tas
   const { task, status, range } = node;
   const isSubtask = task.parentId !== null;
   const dateText = range && strings.dates.formatRange(range);
-  const description = [task.title, strings.statuses[status], dateText].filter(Boolean).join(', ');
+  const description = strings.common.joinDetails([task.title, strings.statuses[status], dateText]);
 
   return (
     <View

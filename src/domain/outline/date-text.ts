@@ -1,6 +1,7 @@
 import { getWeekdayIndex, toEpochDay } from '@/domain/dates';
 import { MAX_DATE, MIN_DATE } from '@/domain/limits';
 
+import { hasNoValue } from './keywords';
 import type { DateErrorCode } from './outline-types';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
@@ -18,6 +19,8 @@ export interface WrittenDate {
   /** Null for an order that the text cannot have. */
   partsByOrder: Record<DateOrder, DateParts | null>;
   hasFullYear: boolean;
+  /** True for a full year before the month and the day. */
+  startsWithYear: boolean;
   /** 0 for Monday, or -1 if the cell names no weekday. */
   weekdayIndex: number;
 }
@@ -42,6 +45,7 @@ const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/;
 const DASHES = /[\u2010-\u2015\u2212ー]/g;
 
 const FULL_YEAR = /\d{4}|^(?:令和|r)/;
+const LEADING_FULL_YEAR = /^(?:\d{4}|令和|r)/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,2}) ?日?$/;
 const DIGITS_ONLY = /^((?:19|20|21)\d\d)(\d\d)(\d\d)$/;
 const JAPANESE_WITHOUT_FULL_YEAR = /^(?:(\d\d)年)? ?(\d{1,2}) ?月 ?(\d{1,2}) ?日?$/;
@@ -51,8 +55,14 @@ const DAY_BEFORE_MONTH_NAME = /^(\d{1,2})[ ./-]*([a-z]{3,9})\.?(?:[ ,/-]+(\d{2,4
 const NUMBERS_IN_ANY_ORDER = /^(\d{1,2})[-/.](\d{1,2})(?:[-/.](\d{1,4}))?$/;
 /** "1.2" and "1.2.3" number the rows of a sheet. */
 const OUTLINE_NUMBER = /^\d+\.\d+(?:\.\d)?$/;
-const DATE_WITHIN_TEXT = /\d{4}[-/.年]\d{1,2}[-/.月]\d|\d[/.]\d{1,2}[/.]\d{4}|[a-z]{3} \d{1,2}, \d{4}/i;
-const RANGE_SEPARATOR = /\s*[→〜～~]\s*|\s+(?:[-–—]|to)\s+/;
+/** In "4/1-10" and "Jun 1-10", the last number is a day and not a year. */
+const RANGE_OF_DAYS = /^(?:\d+\/|[a-z]+\.? ?)\d+ ?-/;
+const DATE_WITHIN_TEXT =
+  /\d{4}[-/.年]\d{1,2}[-/.月]\d|\d[/.]\d{1,2}[/.]\d{4}|[a-z]{3} \d{1,2}, \d{4}|\d月\d{1,2}日|\d\/\d{1,2} ?(?:[〜~]|から)/i;
+/** Tried in order, because a hyphen also occurs within dates. The last one separates two YYYY-MM-DD dates. */
+const RANGE_SEPARATORS = [/[→〜～~]|\s(?:[-–—]|to)\s/, /[–—]/, /[-‐―−－ー]/, /-(?=\d{4}-)/];
+/** One end of "4月1日〜10日" or "Jun 1–9, 2026". */
+const DAY_WITHOUT_MONTH = /^\d{1,2}日?(?: ?\(.+\)|,? \d{4})?$/;
 
 /** Returns null unless `year` is undefined or has two or four digits. */
 function createParts(year: string | undefined, month?: string | number, day?: string): DateParts | null {
@@ -108,11 +118,17 @@ export function parseWrittenDate(cell: string): WrittenDate | null {
     .replace(/\s+/g, ' ')
     .replace(TIME_OF_DAY, '');
   const text = textWithWeekday.replace(WEEKDAY, '').replace(ORDINAL_SUFFIX, '$1').trim();
+  if (RANGE_OF_DAYS.test(text)) return null;
   const partsByOrder = parsePartsByOrder(text);
   if (DATE_ORDERS.every((order) => partsByOrder[order] === null)) return null;
   const [weekday] = textWithWeekday.match(WEEKDAY) ?? [];
   const weekdayIndex = weekday ? WEEKDAY_NAMES.findIndex((name) => name.test(weekday)) : -1;
-  return { partsByOrder, hasFullYear: FULL_YEAR.test(text), weekdayIndex };
+  return {
+    partsByOrder,
+    hasFullYear: FULL_YEAR.test(text),
+    startsWithYear: LEADING_FULL_YEAR.test(text),
+    weekdayIndex,
+  };
 }
 
 /** Returns `parts` as YYYY-MM-DD. `weekdayIndex` is that of the WrittenDate. */
@@ -140,12 +156,20 @@ export function parseDateText(cell: string): DateResult {
   return dayFirst.date && dayFirst.date !== monthFirst.date ? { error: 'ambiguousDate' } : monthFirst;
 }
 
-/** Splits "4/1〜4/10" into its two ends, of which one can be empty. Returns null for any other text. */
+/** A day without a month counts, so that it is reported as an error and the range does not become a title. */
+function isRangeEnd(text: string): boolean {
+  return hasNoValue(text) || parseWrittenDate(text) !== null || DAY_WITHOUT_MONTH.test(text.normalize('NFKC'));
+}
+
+/** Splits "4/1〜4/10" into its two ends, of which at least one is a date. Returns null for any other text. */
 export function splitDateRange(cell: string): [start: string, end: string] | null {
-  const [start = '', end, ...otherParts] = cell.split(RANGE_SEPARATOR);
-  if (end === undefined || otherParts.length > 0) return null;
-  const filledEnds = [start, end].filter(Boolean);
-  return filledEnds.length > 0 && filledEnds.every(parseWrittenDate) ? [start, end] : null;
+  if (!DIGIT.test(cell) || parseWrittenDate(cell)) return null;
+  for (const separator of RANGE_SEPARATORS) {
+    const ends = cell.split(separator).map((text) => text.trim());
+    const [start = '', end = ''] = ends;
+    if (ends.length === 2 && ends.some(parseWrittenDate) && ends.every(isRangeEnd)) return [start, end];
+  }
+  return null;
 }
 
 /** True for a cell that is written as a date or a range of dates, even if it has an error. */

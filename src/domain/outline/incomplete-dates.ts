@@ -1,124 +1,91 @@
 import type { EpochDay } from '@/domain/dates';
-import { getYear, MONTHS_PER_YEAR } from '@/domain/months';
+import { getYear } from '@/domain/months';
 
-import {
-  createDate,
-  DATE_ORDERS,
-  type DateOrder,
-  type DateResult,
-  parseDateText,
-  parseWrittenDate,
-  type WrittenDate,
-} from './date-text';
+import { DATE_ORDERS } from './date-text';
 import type { DateChoice, DateQuestion } from './outline-types';
+import { createYearOffsetGetter } from './plan-years';
+import { type DateCells, parseRowDates, parseWrittenRow, readRowDates, type RowDates } from './row-dates';
 
-/** The text of a row's dates. A date that is not set is an empty string. */
-export type DateCells = readonly [start: string, end: string];
-
-/** The result for each distinct cell of a sheet. */
-export type DatesByCell = ReadonlyMap<string, DateResult>;
-
-type WrittenDatesByCell = ReadonlyMap<string, WrittenDate>;
+/** The dates of every row, for one order and one year. */
+type Reading = readonly RowDates[];
 
 /** The years that are offered, relative to the current year. */
 const YEAR_OFFSETS = [-1, 0, 1];
+/** One conflict can be a typo, which must not eliminate the correct reading. */
+const TOLERATED_CONFLICT_COUNT = 1;
 
-/**
- * Dates without a year are placed within twelve months. Returns the month that begins them: the one with which the fewest
- * tasks end before they start, and then the one that keeps consecutive dates closest. `rows` has each row's months.
- */
-function findFirstMonth(rows: readonly number[][]): number {
-  const months = rows.flat();
-  const [firstWrittenMonth = 1] = months;
-  const candidates = Array.from({ length: Math.min(firstWrittenMonth, MONTHS_PER_YEAR) }, (_, index) => {
-    const firstMonth = index + 1;
-    const getOffset = (month: number): number => (month - firstMonth + MONTHS_PER_YEAR) % MONTHS_PER_YEAR;
-    const offsets = months.map(getOffset);
-    return {
-      firstMonth,
-      reversedCount: rows.filter(([start, end]) => start && end && getOffset(end) < getOffset(start)).length,
-      distance: offsets.reduce(
-        (sum, offset, position) => sum + Math.abs(offset - (offsets[position - 1] ?? offset)),
-        0,
-      ),
-    };
-  });
-  candidates.sort((left, right) => left.reversedCount - right.reversedCount || left.distance - right.distance);
-  return candidates[0]?.firstMonth ?? 1;
-}
-
-/** Reads every cell in `order`, once for each of `years` as the year in which the dates without one begin. */
-function listReadings(
-  rows: readonly DateCells[],
-  writtenDates: WrittenDatesByCell,
-  order: DateOrder,
-  years: readonly number[],
-): DatesByCell[] {
-  const listMonthsWithoutYear = (cells: DateCells): number[] =>
-    cells.flatMap((cell) => {
-      const parts = writtenDates.get(cell)?.partsByOrder[order];
-      return parts?.year === null ? parts.month : [];
-    });
-  const firstMonth = findFirstMonth(rows.map(listMonthsWithoutYear));
-
-  function readDate({ partsByOrder, weekdayIndex }: WrittenDate, firstYear: number): DateResult {
-    const parts = partsByOrder[order];
-    if (parts?.year !== null) return createDate(parts, weekdayIndex);
-    return createDate({ ...parts, year: parts.month < firstMonth ? firstYear + 1 : firstYear }, weekdayIndex);
-  }
-  return years.map((year) => new Map([...writtenDates].map(([cell, date]) => [cell, readDate(date, year)])));
-}
-
-/** Counts the evidence against a reading: dates with an error, wrong weekdays and tasks that end before they start. */
-function countConflicts(rows: readonly DateCells[], reading: DatesByCell): number {
-  const reversedRows = rows.filter((cells) => {
-    const [start, end] = cells.map((cell) => reading.get(cell)?.date);
-    return start && end && end < start;
-  });
-  return reversedRows.length + [...reading.values()].filter((result) => result.error ?? result.hasWrongWeekday).length;
-}
-
-/** Lists the distinct readings that have the fewest conflicts. */
-function listPlausibleReadings(rows: readonly DateCells[], today: EpochDay): DatesByCell[] {
-  const writtenDates = new Map<string, WrittenDate>();
-  for (const cell of new Set(rows.flat())) {
-    const writtenDate = parseWrittenDate(cell);
-    if (writtenDate) writtenDates.set(cell, writtenDate);
-  }
+function listReadings(rows: readonly DateCells[], today: EpochDay): Reading[] {
+  const writtenRows = rows.map(parseWrittenRow);
   const years = YEAR_OFFSETS.map((offset) => getYear(today) + offset);
-  const allReadings = DATE_ORDERS.flatMap((order) => listReadings(rows, writtenDates, order, years));
-  const readings = [
-    ...new Map(allReadings.map((reading) => [JSON.stringify([...reading.values()]), reading])).values(),
-  ];
-  const conflictCounts = readings.map((reading) => countConflicts(rows, reading));
-  return readings.filter((_, index) => conflictCounts[index] === Math.min(...conflictCounts));
+  return DATE_ORDERS.flatMap((order) => {
+    const getYearOffset = createYearOffsetGetter(writtenRows, order);
+    return years.map((year) =>
+      writtenRows.map((row) => readRowDates(row, order, (month) => year + getYearOffset(month))),
+    );
+  });
 }
 
 /**
- * Reads the date cells of a sheet. If some lack their year or can be read in several orders, it returns a question about
- * one of them, whose answer selects the reading of all. Until `choice` has that answer, each of them is an error.
+ * Counts the distinct cells that have an error or a wrong weekday in `reading`. A task that ends before it starts is not
+ * a conflict, because it is as likely to be a typo as a sign of another order.
+ */
+function countConflicts(rows: readonly DateCells[], reading: Reading): number {
+  const results = reading.flat();
+  return new Set(rows.flat().filter((_, index) => results[index]?.error ?? results[index]?.hasWrongWeekday)).size;
+}
+
+/** True if `other` has every date that `reading` has. */
+function isSubsetOf(reading: Reading, other: Reading): boolean {
+  return reading.every((row, rowIndex) =>
+    row.every((result, index) => !result?.date || result.date === other[rowIndex]?.[index]?.date),
+  );
+}
+
+/** Lists the distinct readings that are worth offering, from the fewest conflicts to the most. */
+function listPlausibleReadings(rows: readonly DateCells[], today: EpochDay): Reading[] {
+  const candidates = listReadings(rows, today)
+    .map((reading) => ({ reading, conflictCount: countConflicts(rows, reading) }))
+    .sort((left, right) => left.conflictCount - right.conflictCount);
+  const maxConflictCount = Math.max(candidates[0]?.conflictCount ?? 0, TOLERATED_CONFLICT_COUNT);
+  const readings = candidates
+    .filter(({ conflictCount }) => conflictCount <= maxConflictCount)
+    .map(({ reading }) => reading);
+  return readings.filter((reading, index) => !readings.slice(0, index).some((other) => isSubsetOf(reading, other)));
+}
+
+/**
+ * Reads the date cells of a sheet, and returns one item of `dates` for each row. If some lack their year or can be read
+ * in several orders, it returns a question about one of them, whose answer selects the reading of all. Until `choice` has
+ * that answer, each of them is an error.
  */
 export function resolveDates(
   rows: readonly DateCells[],
   choice?: DateChoice,
-): { dates: DatesByCell; question?: DateQuestion } {
-  const dates = new Map([...new Set(rows.flat())].filter(Boolean).map((cell) => [cell, parseDateText(cell)]));
-  const incompleteCells = [...dates].flatMap(([cell, { error }]) =>
-    error === 'missingYear' || error === 'ambiguousDate' ? cell : [],
+): { dates: Reading; question?: DateQuestion } {
+  const dates = rows.map(parseRowDates);
+  const incompleteCells = rows.flatMap((cells, rowIndex) =>
+    cells.flatMap((cell, index) => {
+      const error = dates[rowIndex]?.[index]?.error;
+      if (error !== 'missingYear' && error !== 'ambiguousDate') return [];
+      return { cell, getDate: (reading: Reading) => reading[rowIndex]?.[index]?.date };
+    }),
   );
   if (!choice || incompleteCells.length === 0) return { dates };
 
   const readings = listPlausibleReadings(rows, choice.today);
-  const listOptions = (cell: string): string[] => readings.flatMap((reading) => reading.get(cell)?.date ?? []);
-  // The cell must have a different date in each reading, or its answer would not identify one.
-  const cell = incompleteCells.find((candidate) => new Set(listOptions(candidate)).size === readings.length);
-  if (cell === undefined) return { dates };
+  for (const { cell, getDate } of incompleteCells) {
+    const options = readings.flatMap((reading) => getDate(reading) ?? []);
+    // An option that two readings share would not identify one.
+    if (options.length === 0 || new Set(options).size < options.length) continue;
 
-  const options = listOptions(cell);
-  const selectedReading = readings.find((reading) => reading.get(cell)?.date === choice.selectedDate);
-  if (!selectedReading) return { dates, question: { cell, options, selectedDate: null } };
-  return {
-    dates: new Map([...dates, ...selectedReading]),
-    question: { cell, options, selectedDate: choice.selectedDate },
-  };
+    const selectedDate = choice.answer?.cell === cell ? choice.answer.date : null;
+    const selectedReading = readings.find((reading) => getDate(reading) === selectedDate);
+    if (!selectedReading) return { dates, question: { cell, options, selectedDate: null } };
+    return {
+      // A reading omits the cells that are not dates, whose errors must remain.
+      dates: dates.map((row, rowIndex) => row.map((result, index) => selectedReading[rowIndex]?.[index] ?? result)),
+      question: { cell, options, selectedDate },
+    };
+  }
+  return { dates };
 }

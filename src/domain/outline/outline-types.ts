@@ -55,11 +55,18 @@ export interface DateQuestion {
   selectedDate: string | null;
 }
 
+export interface DateAnswer {
+  /** The cell of the DateQuestion that was answered. */
+  cell: string;
+  /** As YYYY-MM-DD. */
+  date: string;
+}
+
 export interface DateChoice {
   /** The years around it are offered. */
   today: EpochDay;
-  /** The answer to the DateQuestion. It has no effect unless it is one of the current options. */
-  selectedDate: string | null;
+  /** It has no effect unless the current DateQuestion has its cell and offers its date. */
+  answer: DateAnswer | null;
 }
 
 export interface OutlineOptions {

@@ -1,5 +1,5 @@
 import { splitDateRange } from './date-text';
-import { type DateCells, type DatesByCell, resolveDates } from './incomplete-dates';
+import { resolveDates } from './incomplete-dates';
 import { hasNoValue, parseStatusText } from './keywords';
 import type {
   DateChoice,
@@ -9,6 +9,7 @@ import type {
   OutlineOptions,
   OutlineWarning,
 } from './outline-types';
+import type { DateCells, RowDates } from './row-dates';
 import { startsWithCaption } from './sheet-caption';
 import {
   findHeaderRow,
@@ -27,24 +28,26 @@ type ParsedRow = TaskRow & { errors: OutlineError[]; hasWrongWeekday: boolean };
 /** A dash in the subtask column means that the row has no subtask. */
 const DASH_ONLY = /^[-–—―－]$/;
 
+function clearNoValueCells([start, end]: DateCells): DateCells {
+  return [hasNoValue(start) ? '' : start, hasNoValue(end) ? '' : end];
+}
+
 /** A range such as "4/1〜4/10" gives both dates, if the row's other date cell is empty. */
 function getDateCells(row: SheetRow, columns: SheetColumns): DateCells {
-  const [start = '', end = ''] = [columns.start, columns.end]
-    .map((column) => getCell(row, column))
-    .map((cell) => (hasNoValue(cell) ? '' : cell));
-  return (start === '' || end === '' ? splitDateRange(start || end) : null) ?? [start, end];
+  const [start, end] = clearNoValueCells([getCell(row, columns.start), getCell(row, columns.end)]);
+  const range = start === '' || end === '' ? splitDateRange(start || end) : null;
+  return range ? clearNoValueCells(range) : [start, end];
 }
 
 /** A cell with an error is read as empty, so that the preview can still show its row. */
-function parseRow(row: SheetRow, columns: SheetColumns, dates: DatesByCell): ParsedRow {
+function parseRow(row: SheetRow, columns: SheetColumns, dates: RowDates): ParsedRow {
   const errors: OutlineError[] = [];
   function addError(code: OutlineErrorCode, value: string): void {
     errors.push({ code, lineNumber: row.lineNumber, value });
   }
 
-  const dateCells = getDateCells(row, columns);
-  const [startDate = null, endDate = null] = dateCells.map((cell) => {
-    const result = dates.get(cell);
+  const [startDate = null, endDate = null] = getDateCells(row, columns).map((cell, index) => {
+    const result = dates[index];
     if (result?.error) addError(result.error, cell);
     return result?.date;
   });
@@ -61,7 +64,7 @@ function parseRow(row: SheetRow, columns: SheetColumns, dates: DatesByCell): Par
     titles,
     values,
     errors,
-    hasWrongWeekday: dateCells.some((cell) => dates.get(cell)?.hasWrongWeekday),
+    hasWrongWeekday: dates.some((result) => result?.hasWrongWeekday),
   };
 }
 
@@ -93,7 +96,7 @@ function readRows(rows: readonly SheetRow[], header: SheetRow | undefined, dateC
   const dateCells = bodyRows.map((row) => getDateCells(row, columns));
   const { dates, question } = resolveDates(dateCells, dateChoice);
 
-  const parsedRows = bodyRows.map((row) => parseRow(row, columns, dates));
+  const parsedRows = bodyRows.map((row, index) => parseRow(row, columns, dates[index] ?? []));
   const taskRows = parsedRows.filter((row) => row.titles.some(Boolean));
   const errors = parsedRows.flatMap((row) => row.errors);
   const usedLineNumbers = new Set([...taskRows, ...errors].map((item) => item.lineNumber));

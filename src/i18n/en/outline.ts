@@ -24,7 +24,7 @@ const errorMessages: Record<OutlineErrorCode, string> = {
   missingYear: 'This date needs a four-digit year, like 2026-06-01.',
   impossibleDate: 'This date does not exist.',
   dateOutOfRange: errors.dateOutOfRange,
-  endBeforeStart: errors.endBeforeStart,
+  endBeforeStart: 'The end is before the start. If the task runs into the next year, write both years.',
   unknownStatus: 'This is not a status. Use Not Started, In Progress or Completed.',
   missingTitle: 'This row has a date but no title.',
   titleTooLong: `Shorten this title to ${formatNumber(MAX_TASK_TITLE_LENGTH)} characters or fewer.`,

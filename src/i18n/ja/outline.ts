@@ -43,7 +43,7 @@ export const outline: typeof englishOutline = {
     missingYear: '2026/6/1のように、4桁の年を付けてください。',
     impossibleDate: '存在しない日付です。',
     dateOutOfRange: errors.dateOutOfRange,
-    endBeforeStart: errors.endBeforeStart,
+    endBeforeStart: '終了日が開始日より前です。年をまたぐ場合は、両方の日付に年を付けてください。',
     unknownStatus: 'ステータスは未着手、進行中、完了のいずれかにしてください。',
     missingTitle: '日付はありますが、タスク名がありません。',
     titleTooLong: `タスク名は${formatNumber(MAX_TASK_TITLE_LENGTH)}文字以内にしてください。`,
