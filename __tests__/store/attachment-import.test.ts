@@ -145,7 +145,7 @@ describe('a refused selection', () => {
     const bytes = Buffer.concat([resizeFile(JPEG_FILE, MAX_ATTACHMENT_BYTES).bytes, JPEG_FILE.bytes.subarray(-2)]);
     app.services.imageConverter.output = { bytes };
 
-    expect(await app.importImages(HEIC_FILE)).toMatchObject({ reason: 'tooLarge', fileName: 'IMG_0042.HEIC' });
+    expect(await app.importImages(HEIC_FILE)).toMatchObject({ reason: 'tooLargeAsJpeg', fileName: 'IMG_0042.HEIC' });
     await expectNothingStored();
   });
 

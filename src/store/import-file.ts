@@ -27,6 +27,7 @@ async function convertHeic({ fileStore, imageConverter }: Services, file: NamedF
   const markerOffset = Math.max(sizeBytes - JPEG_END_MARKER.length, 0);
   const lastBytes = await fileStore.readSourceBytes(jpeg.uri, markerOffset, JPEG_END_MARKER.length);
   if (toBinaryString(lastBytes) !== JPEG_END_MARKER) throw new Error(`Converted JPEG ends after ${sizeBytes} bytes`);
+  if (sizeBytes > MAX_ATTACHMENT_BYTES) throw new ImportRefusal('tooLargeAsJpeg', file.name);
   return { ...jpeg, name: file.name, format: 'jpeg', sizeBytes };
 }
 

@@ -1,7 +1,8 @@
 import type { FileStore } from '@/services/file-store';
 import { isDiskFullError } from '@/storage/disk-space';
 
-type RefusalReason = 'tooLarge' | 'tooMany' | 'unsupportedType' | 'empty' | 'unreadable' | 'diskFull';
+type RefusalReason =
+  'tooLarge' | 'tooLargeAsJpeg' | 'tooMany' | 'unsupportedType' | 'empty' | 'unreadable' | 'diskFull';
 
 /** Stops an import. `fileName` is null if the cause arose before the picker returned a file. */
 export class ImportRefusal extends Error {

@@ -21,6 +21,7 @@ export const attachments = {
 
   refusalTitles: {
     tooLarge: 'File too large',
+    tooLargeAsJpeg: 'File too large',
     tooMany: 'Too many attachments',
     unsupportedType: 'Unsupported file type',
     empty: 'Empty file',
@@ -29,6 +30,8 @@ export const attachments = {
   },
   refusalMessages: {
     tooLarge: (fileName: string | null) => `${describeFile(fileName)} is larger than ${MAX_ATTACHMENT_MEGABYTES} MB.`,
+    tooLargeAsJpeg: (fileName: string | null) =>
+      `${describeFile(fileName)} is larger than ${MAX_ATTACHMENT_MEGABYTES} MB once it is converted to JPEG.`,
     tooMany: (fileName: string | null) =>
       fileName === null
         ? `This task already has ${MAX_ATTACHMENTS_PER_TASK} attachments. Remove one to add another.`

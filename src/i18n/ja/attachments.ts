@@ -21,6 +21,7 @@ export const attachments: typeof en.attachments = {
 
   refusalTitles: {
     tooLarge: 'サイズが大きすぎます',
+    tooLargeAsJpeg: 'サイズが大きすぎます',
     tooMany: '添付の上限を超えます',
     unsupportedType: '非対応の形式です',
     empty: 'ファイルが空です',
@@ -29,6 +30,8 @@ export const attachments: typeof en.attachments = {
   },
   refusalMessages: {
     tooLarge: (fileName) => `${describeFile(fileName)}は${MAX_ATTACHMENT_MEGABYTES}MBを超えています。`,
+    tooLargeAsJpeg: (fileName) =>
+      `${describeFile(fileName)}はJPEGに変換すると${MAX_ATTACHMENT_MEGABYTES}MBを超えます。`,
     tooMany: (fileName) =>
       fileName === null
         ? `このタスクにはすでに${MAX_ATTACHMENTS_PER_TASK}件添付されています。追加するには、いずれかを削除してください。`
