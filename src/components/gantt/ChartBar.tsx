@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,7 +43,8 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
   const labelInset = padding + width + OUTSIDE_LABEL_GAP;
   const dates = row.range ? strings.dates.formatRange(row.range) : strings.common.noDates;
   const content = labelPlacement === 'inside' ? 'iconAndTitle' : 'icon';
-  const hasOutsideLabel = labelPlacement === 'before' || labelPlacement === 'after';
+  const isLabelAfter = labelPlacement === 'after';
+  const hasOutsideLabel = isLabelAfter || labelPlacement === 'before';
 
   return (
     <Touchable
@@ -63,20 +64,24 @@ export const ChartBar = memo(function ChartBar(props: ChartBarProps): ReactEleme
         style={[{ width, marginLeft: padding }, isLifted && styles.liftedOrigin]}
       />
       {hasOutsideLabel && (
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          isScaleLimited
-          numberOfLines={1}
+        // On Android, text ignores `pointerEvents`, so a view lets the touches through.
+        <View
           style={[
             styles.label,
-            // A single line of text is otherwise limited to its parent's width in a browser.
-            { width: outsideLabelWidth, maxWidth: outsideLabelWidth },
-            labelPlacement === 'after' ? { left: labelInset } : { right: labelInset, textAlign: 'right' },
+            { width: outsideLabelWidth },
+            isLabelAfter ? { left: labelInset } : { right: labelInset },
           ]}
         >
-          {row.title}
-        </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            isScaleLimited
+            numberOfLines={1}
+            style={!isLabelAfter && styles.textBefore}
+          >
+            {row.title}
+          </AppText>
+        </View>
       )}
     </Touchable>
   );
@@ -86,4 +91,5 @@ const styles = StyleSheet.create({
   target: { position: 'absolute', justifyContent: 'center' },
   liftedOrigin: { opacity: LIFTED_ORIGIN_OPACITY },
   label: { position: 'absolute', pointerEvents: 'none' },
+  textBefore: { textAlign: 'right' },
 });

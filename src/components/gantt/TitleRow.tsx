@@ -48,7 +48,7 @@ export const TitleRow = memo(function TitleRow(props: TitleRowProps): ReactEleme
     parentTitle && strings.gantt.subtaskOf(parentTitle),
     progress && strings.projects.progressCount(progress),
     overdueDayCount > 0 && strings.tasks.overdueDays(overdueDayCount),
-  ].filter((detail) => typeof detail === 'string');
+  ];
   const hasTopDivider = top > 0 && (!isNested || row.range === null);
 
   return (

@@ -2,7 +2,8 @@ import { type FrameInfo, scrollTo, type SharedValue, useSharedValue } from 'reac
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { type Drag, getAutoScrollSpeed, limitDayCount } from '@/domain/gantt/drag';
-import { clamp, type Timeline } from '@/domain/gantt/timeline';
+import type { Timeline } from '@/domain/gantt/timeline';
+import { clamp } from '@/domain/numbers';
 
 import { useTimelineScrollContext } from './TimelineProvider';
 

@@ -63,8 +63,9 @@ export function useTimelineScroll(layout: ChartLayout, initialAnchor: ScrollAnch
     'worklet';
     // A late event from a scroll view that a change of scale has removed has no size, and an offset of 0.
     if (event.layoutMeasurement.width === 0) return;
-    const left = event.contentOffset.x;
-    scrollX.set(left);
+    scrollX.set(event.contentOffset.x);
+    // React derives its days from a whole offset, and a device reports fractions.
+    const left = Math.round(event.contentOffset.x);
     const { startDay, endDay } = getDaysInSpan(timeline, { left, width: viewportWidth });
     if (startDay === reportedDays.startDay && endDay === reportedDays.endDay) return;
     Object.assign(reportedDays, { startDay, endDay });

@@ -1,7 +1,8 @@
 import type { DayRange, EpochDay } from '@/domain/dates';
+import { clamp } from '@/domain/numbers';
 
 import { getPeriod } from './periods';
-import { clamp, clipRange, getSpan, type Span, type Timeline } from './timeline';
+import { clipRange, getSpan, type Span, type Timeline } from './timeline';
 
 const MIN_BAR_WIDTH = 3;
 /** The space inside a bar that its padding and status icon take. */

@@ -1,7 +1,8 @@
 import { type DayRange, mergeRanges } from '@/domain/dates';
+import { clamp } from '@/domain/numbers';
 
 import type { ChartRow } from './rows';
-import { clamp, getDayAt, getSpan, type Timeline } from './timeline';
+import { getDayAt, getSpan, type Timeline } from './timeline';
 
 /** The finger scrolls the timeline within this distance of an edge, fastest at the edge itself. */
 const AUTO_SCROLL_ZONE_WIDTH = 48;

@@ -1,6 +1,7 @@
 import type { DayRange } from '@/domain/dates';
+import { clamp } from '@/domain/numbers';
 
-import { clamp, getDaysInSpan, type Span, type Timeline } from './timeline';
+import { getDaysInSpan, type Span, type Timeline } from './timeline';
 
 /** The mounted window moves in steps, so that most scroll events mount nothing. */
 export const ROW_STEP = 4;

@@ -1,4 +1,5 @@
 import { countDays, DAYS_PER_WEEK, type DayRange, type EpochDay, MAX_DAY, mergeRanges, MIN_DAY } from '@/domain/dates';
+import { clamp } from '@/domain/numbers';
 
 import { getPeriod } from './periods';
 
@@ -33,11 +34,6 @@ export interface ScrollAnchor {
   ratio: number;
   /** Moves the position to the nearest one at which the viewport starts with a whole day. */
   snapsToDay?: boolean;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 function createFitTimeline(range: DayRange, viewportWidth: number): Timeline {
