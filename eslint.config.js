@@ -6,7 +6,7 @@ const NETWORK_MESSAGE = 'The app makes no network calls.';
 
 /** Layers from top to bottom. A layer imports only from itself and the layers after it. */
 const LAYERS = [
-  ['screens'],
+  ['navigation', 'screens'],
   ['components', 'hooks'],
   ['store'],
   ['storage', 'services'],
@@ -53,8 +53,14 @@ function restrictImports(files, patterns, paths = [RAW_COMPONENTS]) {
 
 function restrictHigherLayers(directory) {
   const layerIndex = LAYERS.findIndex((layer) => layer.includes(directory));
-  const group = ['App', ...LAYERS.slice(0, layerIndex).flat()].map((name) => `@/${name}`);
-  return { group, message: `src/${directory} must not import a higher layer.` };
+  const higherLayers = LAYERS.slice(0, layerIndex)
+    .flat()
+    .map((name) => `@/${name}/*`);
+  // The route types are the one thing that components take from the navigators.
+  return {
+    group: ['@/App', ...higherLayers, '!@/navigation/routes'],
+    message: `src/${directory} must not import a higher layer.`,
+  };
 }
 
 module.exports = defineConfig([
