@@ -15,6 +15,8 @@ const WINDOWS = [
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 const COLOR_SCHEMES = ['light', 'dark'];
 const SETTLE_DELAY_MS = 350;
+/** The timeout of a toast with an action or an error. */
+const TOAST_TIMEOUT_MS = 5_000;
 const SHEET_SCALE = 0.55;
 
 /** Reaches the scene once, then resizes the window and switches the theme, as a user can. */
@@ -22,11 +24,11 @@ async function captureLanguage(browser, name, language) {
   const page = await browser.newPage({ locale: LOCALES[language] });
   // A toast stays for the whole series. The clock replaces setTimeout too, so it is installed first.
   await page.clock.install();
-  await page.addInitScript(() => {
+  await page.addInitScript((toastTimeout) => {
     const originalSetTimeout = window.setTimeout;
     window.setTimeout = (callback, delay, ...args) =>
-      originalSetTimeout(callback, delay === 5000 ? 600_000 : delay, ...args);
-  });
+      originalSetTimeout(callback, delay === toastTimeout ? 600_000 : delay, ...args);
+  }, TOAST_TIMEOUT_MS);
   await SCENES[name](createDriver(page, language));
   await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
   const rows = COLOR_SCHEMES.map(() => []);

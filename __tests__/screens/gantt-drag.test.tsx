@@ -146,7 +146,7 @@ describe('moving', () => {
 
     await dragBar(plan.ids.Sketch, DAY_WIDTH);
 
-    expect(screen.getByRole('button', { name: 'Start date, May 2, 2026' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start date, May 2, 2026 (Sat)' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sketch layouts');
   });
 });

@@ -217,6 +217,16 @@ test.each([
 });
 
 describe('the date dialog', () => {
+  test('keeps its month through a rotation', async () => {
+    await launchDetail('Build', { size: PHONE });
+    await press('Start date, Not set');
+    await press('Next month');
+
+    setWindowSize(PHONE_LANDSCAPE);
+
+    expect(screen.getByText('June 2026')).toBeOnTheScreen();
+  });
+
   test('offers the day after the previous sibling and a duration', async () => {
     const services = await launchDetail('Review');
 
@@ -232,7 +242,7 @@ describe('the date dialog', () => {
   test('Clear removes only the chosen date', async () => {
     const services = await launchDetail('Sketch');
 
-    await press('End date, Jun 3, 2026');
+    await press('End date, Jun 3, 2026 (Wed)');
     await press('Clear');
     await press('Done');
     await press('Save');

@@ -1,6 +1,6 @@
 async function openDateDialog(app) {
   await app.openSampleTask();
-  await app.press(new RegExp(`^${app.strings.dates.startDate},`));
+  await app.press(new RegExp(`^${app.strings.dates.startDate}[,、]`));
 }
 
 export const TASK_SCENES = {

@@ -1,4 +1,5 @@
 import { type EpochDay, MAX_DAY, MILLISECONDS_PER_DAY, MIN_DAY } from './dates';
+import { clamp } from './numbers';
 
 export const MONTHS_PER_YEAR = 12;
 
@@ -17,5 +18,5 @@ export function getFirstDayOfMonth(monthIndex: number): EpochDay {
 }
 
 export function clampMonthIndex(monthIndex: number): number {
-  return Math.min(Math.max(monthIndex, toMonthIndex(MIN_DAY)), toMonthIndex(MAX_DAY));
+  return clamp(monthIndex, toMonthIndex(MIN_DAY), toMonthIndex(MAX_DAY));
 }

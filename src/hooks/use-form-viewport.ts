@@ -1,11 +1,13 @@
 import { createContext, type RefObject, useRef, useState } from 'react';
-import type { LayoutChangeEvent, View } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, View } from 'react-native';
 
+import { clamp } from '@/domain/numbers';
 import { SPACING } from '@/theme/metrics';
 
 /** The visible part of a scrolling form. The keyboard reduces it. */
 interface FormViewport {
   height: number;
+  /** Scrolls by the smallest distance that shows `field`, or its end if it is taller than the viewport. */
   scrollToField: (field: View) => void;
 }
 
@@ -16,25 +18,35 @@ interface FormScrolling {
   viewport: FormViewport;
   /** For the view that holds the fields, at the top of the scrolled content. */
   contentRef: RefObject<View | null>;
-  /** For the scroll view. */
-  handleLayout: (event: LayoutChangeEvent) => void;
+  scrollViewProps: {
+    onLayout: (event: LayoutChangeEvent) => void;
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+    scrollEventThrottle: number;
+  };
 }
 
 /** iOS does not keep a focused input in view when the keyboard shrinks its scroll view, so the fields scroll it themselves. */
 export function useFormViewport(scrollToOffset: (offset: number) => void): FormScrolling {
   const contentRef = useRef<View>(null);
+  const offset = useRef(0);
   const [height, setHeight] = useState(Infinity);
 
   function scrollToField(field: View): void {
     if (!contentRef.current) return;
-    field.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) =>
-      scrollToOffset(Math.max(0, top + fieldHeight + SPACING.xs - height)),
-    );
+    field.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) => {
+      const minOffset = top + fieldHeight + SPACING.xs - height;
+      const nextOffset = clamp(offset.current, minOffset, Math.max(top, minOffset));
+      if (nextOffset !== offset.current) scrollToOffset(nextOffset);
+    });
   }
 
   return {
     viewport: { height, scrollToField },
     contentRef,
-    handleLayout: (event) => setHeight(event.nativeEvent.layout.height),
+    scrollViewProps: {
+      onLayout: (event) => setHeight(event.nativeEvent.layout.height),
+      onScroll: (event) => (offset.current = event.nativeEvent.contentOffset.y),
+      scrollEventThrottle: 16,
+    },
   };
 }

@@ -38,7 +38,7 @@ interface DateFormats {
   formatWeekdayInitial: DayFormatter;
   /** "Jun 1 – Jun 9, 2026", with both years if they differ. One day is formatted as a date. */
   formatRange: (range: DayRange) => string;
-  /** Like `formatRange`, but no longer when the years differ: "Dec 28 – Jan 3, 2027", or from a year on "Apr 2026 – Sep 2027". */
+  /** "Dec 28 – Jan 3, 2027", or "Apr 2026 – Sep 2027" for a range of a year or more. One day is formatted as a date. */
   formatShortRange: (range: DayRange) => string;
   /** "Jun 1 – Jun 9" */
   formatRangeWithoutYear: (range: DayRange) => string;

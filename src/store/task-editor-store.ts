@@ -12,6 +12,7 @@ export interface TaskEditorState {
   openTaskId: string | null;
   edits: TaskEdits;
   errors: FieldErrors<TaskFields> | null;
+  submitCount: number;
   composerTarget: TaskPosition | null;
 }
 
@@ -34,6 +35,7 @@ export function createTaskEditor({ store: appStore, actions, services }: AppStor
     openTaskId: null,
     edits: {},
     errors: null,
+    submitCount: 0,
     composerTarget: null,
   }));
 
@@ -66,7 +68,7 @@ export function createTaskEditor({ store: appStore, actions, services }: AppStor
     const draft = getDraft();
     if (!draft || !hasUnsavedEdits()) return true;
     const errors = validateDraft();
-    store.setState({ errors });
+    store.setState(({ submitCount }) => ({ errors, submitCount: submitCount + 1 }));
     if (errors) {
       services.haptics.play('error');
       return false;

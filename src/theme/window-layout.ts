@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/numbers';
+
 import { SPACING } from './metrics';
 import { MAX_FONT_SCALE } from './typography';
 
@@ -16,6 +18,8 @@ export interface WindowLayout {
   isCompact: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** A short window with room for two columns in a dialog. */
+  isShortAndWide: boolean;
   gutter: number;
   /** The factor by which rows of fixed height grow with the system font size. */
   rowScale: number;
@@ -25,12 +29,14 @@ export interface WindowLayout {
 export function getWindowLayout(width: number, height: number, fontScale: number): WindowLayout {
   const isCompact = width < MEDIUM_MIN_WIDTH;
   const isExpanded = width >= EXPANDED_MIN_WIDTH;
+  const isShort = height < TALL_MIN_HEIGHT;
   return {
     width,
     height,
     isCompact,
-    isShort: height < TALL_MIN_HEIGHT,
+    isShort,
+    isShortAndWide: isShort && !isCompact,
     gutter: isCompact ? SPACING.lg : isExpanded ? SPACING.xxl : SPACING.xl,
-    rowScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+    rowScale: clamp(fontScale, 1, MAX_FONT_SCALE),
   };
 }

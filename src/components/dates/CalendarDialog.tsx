@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Dialog } from '@/components/ui/Dialog';
+import { Dialog, TWO_COLUMN_MAX_WIDTH } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
 import type { EpochDay } from '@/domain/dates';
 import { getHolidayName } from '@/domain/holidays';
@@ -12,8 +12,7 @@ import { SPACING } from '@/theme/metrics';
 
 import type { CalendarSelection } from './CalendarDay';
 import { MonthCalendar } from './MonthCalendar';
-
-const TWO_COLUMN_MAX_WIDTH = 720;
+import { useShownMonth } from './use-shown-month';
 
 interface CalendarDialogProps {
   title: string;
@@ -39,11 +38,12 @@ export function CalendarDialog({
   onDismiss,
 }: CalendarDialogProps): ReactElement {
   const { common, dates } = useDictionary();
-  const { isShort, isCompact } = useWindowLayout();
+  const { isShortAndWide: hasTwoColumns } = useWindowLayout();
   const { language, showJapaneseHolidays } = useAppState((state) => state.settings);
-  const hasTwoColumns = isShort && !isCompact;
   const holidayName = showJapaneseHolidays && pickedDay !== null && getHolidayName(pickedDay, language);
-  const calendar = <MonthCalendar {...selection} />;
+  // A rotation moves the calendar and so remounts it.
+  const [monthIndex, showMonth] = useShownMonth(selection);
+  const calendar = <MonthCalendar selection={selection} monthIndex={monthIndex} onShowMonth={showMonth} />;
 
   return (
     <Dialog

@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { LiveText } from '@/components/ui/LiveText';
 import { Touchable } from '@/components/ui/Touchable';
-import { clampMonthIndex, getFirstDayOfMonth, MONTHS_PER_YEAR, toMonthIndex } from '@/domain/months';
-import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { getFirstDayOfMonth, MONTHS_PER_YEAR } from '@/domain/months';
+import { useDictionary } from '@/hooks/use-app-store';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { type CalendarSelection, CalendarSelectionContext } from './CalendarDay';
@@ -16,24 +16,22 @@ import { MonthOptions, OPTION_COUNT } from './MonthOptions';
 /** Six weeks and the weekday labels, so the dialog keeps its height from month to month. */
 const GRID_HEIGHT = 6 * TOUCH_TARGET_SIZE + SPACING.lg;
 
-export function MonthCalendar(selection: CalendarSelection): ReactElement {
+interface MonthCalendarProps {
+  selection: CalendarSelection;
+  monthIndex: number;
+  onShowMonth: (monthIndex: number) => void;
+}
+
+export function MonthCalendar({ selection, monthIndex, onShowMonth }: MonthCalendarProps): ReactElement {
   const { dates } = useDictionary();
-  const today = useAppState((state) => state.today);
-  const focusDay = selection.selectedDay ?? selection.range?.startDay ?? today;
-  const [view, setView] = useState({ focusDay, monthIndex: toMonthIndex(focusDay) });
   const [pickerUnit, setPickerUnit] = useState<'year' | 'month' | null>(null);
   const isChoosingYear = pickerUnit === 'year';
-  // A preset can select a day in another month.
-  if (view.focusDay !== focusDay) setView({ focusDay, monthIndex: toMonthIndex(focusDay) });
-
-  const { monthIndex } = view;
-  const firstDay = getFirstDayOfMonth(clampMonthIndex(monthIndex));
+  const firstDay = getFirstDayOfMonth(monthIndex);
   const monthTitle = dates.formatMonthAndYear(firstDay);
   const step = isChoosingYear ? OPTION_COUNT * MONTHS_PER_YEAR : 1;
-  const showMonth = (nextIndex: number): void => setView({ focusDay, monthIndex: clampMonthIndex(nextIndex) });
 
   function selectOption(nextIndex: number): void {
-    showMonth(nextIndex);
+    onShowMonth(nextIndex);
     setPickerUnit(isChoosingYear ? 'month' : null);
   }
 
@@ -43,7 +41,7 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         <IconButton
           icon="chevron-left"
           label={isChoosingYear ? dates.previousYears : dates.previousMonth}
-          onPress={() => showMonth(monthIndex - step)}
+          onPress={() => onShowMonth(monthIndex - step)}
         />
         <Touchable
           aria-label={dates.chooseYear(monthTitle)}
@@ -57,7 +55,7 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
         <IconButton
           icon="chevron-right"
           label={isChoosingYear ? dates.nextYears : dates.nextMonth}
-          onPress={() => showMonth(monthIndex + step)}
+          onPress={() => onShowMonth(monthIndex + step)}
         />
       </View>
       <View style={styles.grid}>
@@ -75,7 +73,7 @@ export function MonthCalendar(selection: CalendarSelection): ReactElement {
 
 const styles = StyleSheet.create({
   // Reaches into the dialog's padding, so seven days keep their full touch width in a 320-point window.
-  calendar: { flexGrow: 1, marginHorizontal: -(SPACING.md + SPACING.xxs) },
+  calendar: { marginHorizontal: -(SPACING.md + SPACING.xxs) },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   title: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
   grid: { minHeight: GRID_HEIGHT },

@@ -29,16 +29,16 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
   const confirmDeletion = useConfirmProjectDeletion();
   const [name, setName] = useState(project?.name ?? '');
   const [description, setDescription] = useState(project?.description ?? '');
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
 
   const fields: ProjectFields = { name: normalizeLine(name), description: description.trim() || undefined };
   const errors = findFieldErrors(projectFieldsSchema, fields);
-  const shownErrors = isSubmitted ? errors : null;
+  const shownErrors = submitCount > 0 ? errors : null;
   const hasUnsavedChanges =
     fields.name !== (project?.name ?? '') || fields.description !== (project?.description || undefined);
 
   async function saveProject(): Promise<boolean> {
-    setIsSubmitted(true);
+    setSubmitCount((count) => count + 1);
     if (errors) {
       services.haptics.play('error');
       return false;
@@ -82,6 +82,7 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
         onChangeText={setName}
         maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
         error={translateNameError(shownErrors?.name, strings)}
+        submitCount={submitCount}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={saveAndClose}
@@ -92,6 +93,7 @@ export function ProjectEditor({ project, onClose }: ProjectEditorProps): ReactEl
         onChangeText={setDescription}
         maxCharacterCount={MAX_DESCRIPTION_LENGTH}
         error={shownErrors?.description && common.tooLong(MAX_DESCRIPTION_LENGTH)}
+        submitCount={submitCount}
         multiline
       />
     </Dialog>

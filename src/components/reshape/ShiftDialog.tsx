@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Dialog } from '@/components/ui/Dialog';
+import { Dialog, TWO_COLUMN_MAX_WIDTH } from '@/components/ui/Dialog';
 import { FooterButtons } from '@/components/ui/FooterButtons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { summarizeProject } from '@/domain/project-summary';
@@ -20,7 +20,6 @@ import { ShiftSummary } from './ShiftSummary';
 
 const SCOPES: readonly ShiftScope[] = ['task', 'taskAndLater', 'project'];
 const DIRECTIONS = ['earlier', 'later'] as const;
-const TWO_COLUMN_WIDTH = 720;
 
 interface ShiftDialogProps extends OverlayProps {
   projectId: string;
@@ -32,7 +31,7 @@ interface ShiftDialogProps extends OverlayProps {
 export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): ReactElement {
   const { shift, common } = useDictionary();
   const { shiftDates } = useActions();
-  const { isShort, isCompact } = useWindowLayout();
+  const { isShortAndWide: hasTwoColumns } = useWindowLayout();
   const records = useAppState((state) => state.records);
   const [scope, setScope] = useState<ShiftScope>(taskId === undefined ? 'project' : 'taskAndLater');
   const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>('later');
@@ -54,7 +53,6 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
   });
 
   // A phone in landscape would otherwise hide the summary below the choices.
-  const hasTwoColumns = isShort && !isCompact;
   const subject = (
     <AppText color="secondaryText" numberOfLines={2}>
       {task ? task.title : shift.scopes.project}
@@ -63,7 +61,7 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
 
   return (
     <Dialog
-      maxWidth={hasTwoColumns ? TWO_COLUMN_WIDTH : undefined}
+      maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined}
       title={shift.title}
       onDismiss={onClose}
       footer={

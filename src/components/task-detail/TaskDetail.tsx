@@ -34,7 +34,7 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   const paddingBottom = useContentBottomInset();
   const listRef = useRef<FlatList<TaskNode>>(null);
   const scrollToOffset = (offset: number): void => listRef.current?.scrollToOffset({ offset });
-  const { viewport, contentRef, handleLayout } = useFormViewport(scrollToOffset);
+  const { viewport, contentRef, scrollViewProps } = useFormViewport(scrollToOffset);
   const isHeaderHidden = useIsShortWithKeyboard();
   const isComposerOpen = useIsComposerOpen();
   const layout = getRowLayout(width - 2 * SPACING.xl, rowScale);
@@ -70,7 +70,7 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
             {node.task.parentId === null && <SubtaskHeading parent={node} />}
           </View>
         }
-        onLayout={handleLayout}
+        {...scrollViewProps}
         windowSize={5}
         // On Android, clipping detaches a focused input that scrolls out of view.
         removeClippedSubviews={false}

@@ -21,6 +21,7 @@ export function TaskForm({ node, layout }: { node: TaskNode; layout: RowLayout }
   const strings = useDictionary();
   const { edit } = useTaskEditor();
   const edits = useTaskEditorState((state) => state.edits);
+  const submitCount = useTaskEditorState((state) => state.submitCount);
   const errors = translateTaskErrors(
     useTaskEditorState((state) => state.errors),
     strings,
@@ -37,6 +38,7 @@ export function TaskForm({ node, layout }: { node: TaskNode; layout: RowLayout }
         onChangeText={(text) => edit({ title: text })}
         maxCharacterCount={MAX_TASK_TITLE_LENGTH}
         error={errors.title}
+        submitCount={submitCount}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
@@ -69,6 +71,7 @@ export function TaskForm({ node, layout }: { node: TaskNode; layout: RowLayout }
         onChangeText={(text) => edit({ memo: text })}
         maxCharacterCount={MAX_MEMO_LENGTH}
         error={errors.memo}
+        submitCount={submitCount}
         multiline
       />
     </View>

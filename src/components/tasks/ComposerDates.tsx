@@ -34,7 +34,7 @@ export function ComposerDates({ target, dates, onChange }: ComposerDatesProps): 
     >
       <Chip
         icon="calendar-today"
-        label={range ? strings.dates.formatShortRange(range) : strings.tasks.addDates}
+        label={range ? strings.dates.formatRange(range) : strings.tasks.addDates}
         onPress={() =>
           openOverlay(DateDialog, { initialDates: dates, initialField: 'startDate', followingDay, onDone: onChange })
         }

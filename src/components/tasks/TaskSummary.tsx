@@ -38,7 +38,7 @@ export function TaskSummary({
   const today = useAppState((state) => state.today);
   const attachmentCount = useAppState((state) => getTaskAttachments(state.records, task.id).length);
 
-  /** The years give way, because an ellipsis would hide the end date. A parent's progress shares the line. */
+  /** Shortens the range, because an ellipsis would hide its end. A parent has less room, for its progress figure. */
   function formatNarrowRange(days: DayRange): string {
     const isThisYear = [days.startDay, days.endDay].every((day) => getYear(day) === getYear(today));
     return subtaskProgress && isThisYear

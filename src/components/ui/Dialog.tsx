@@ -14,6 +14,7 @@ import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 const DEFAULT_MAX_WIDTH = 460;
+export const TWO_COLUMN_MAX_WIDTH = 720;
 
 interface DialogProps {
   title: string;

@@ -11,9 +11,9 @@ interface FormScrollViewProps {
 /** Keeps the focused TextField in view, and passes the first tap to a control while the keyboard is open. */
 export function FormScrollView({ children, contentStyle }: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const { viewport, contentRef, handleLayout } = useFormViewport((y) => scrollViewRef.current?.scrollTo({ y }));
+  const { viewport, contentRef, scrollViewProps } = useFormViewport((y) => scrollViewRef.current?.scrollTo({ y }));
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={handleLayout}>
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         <FormViewportContext value={viewport}>{children}</FormViewportContext>
       </View>

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, CONTROL_ROW_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -45,6 +46,7 @@ interface PropertyRowProps {
 }
 
 export function PropertyRow({ icon, label, value, suffix, onPress }: PropertyRowProps): ReactElement {
+  const strings = useDictionary();
   const styles = useStyles();
   const content = (
     <>
@@ -68,7 +70,11 @@ export function PropertyRow({ icon, label, value, suffix, onPress }: PropertyRow
     );
   }
   return (
-    <Touchable aria-label={`${label}, ${value}`} accessibilityHint={suffix?.text} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={strings.common.joinDetails([label, suffix ? `${value} ${suffix.text}` : value])}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
       <Icon name="chevron-right" />
     </Touchable>

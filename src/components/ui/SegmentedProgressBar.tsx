@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from '@/domain/numbers';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { mixColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -11,7 +12,7 @@ const SEGMENT_HEIGHT = 10;
 /** The bar is empty only at 0% and full only at 100%. */
 function countFilledSegments(percent: number): number {
   if (percent === 0 || percent === 100) return (percent / 100) * SEGMENT_COUNT;
-  return Math.min(Math.max(Math.round((percent / 100) * SEGMENT_COUNT), 1), SEGMENT_COUNT - 1);
+  return clamp(Math.round((percent / 100) * SEGMENT_COUNT), 1, SEGMENT_COUNT - 1);
 }
 
 export function SegmentedProgressBar({ percent, label }: { percent: number; label: string }): ReactElement {

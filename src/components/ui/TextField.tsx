@@ -22,6 +22,8 @@ interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   maxCharacterCount?: number;
   error?: string;
+  /** How often the form has been submitted. Each time shows and announces the error again. */
+  submitCount?: number;
   /** `heading` is a large borderless input. It and `unlabeled` give `label` only to screen readers. */
   appearance?: 'labeled' | 'unlabeled' | 'heading';
 }
@@ -40,6 +42,7 @@ export function TextField({
   text,
   maxCharacterCount,
   error,
+  submitCount,
   appearance = 'labeled',
   style,
   ...inputProps
@@ -60,7 +63,7 @@ export function TextField({
   }, [isFocused, height, viewport?.height]);
   useEffect(() => {
     if (error !== undefined) scrollIntoView();
-  }, [error, height]);
+  }, [error, submitCount, height]);
 
   return (
     <View ref={fieldRef} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.field}>
@@ -85,7 +88,7 @@ export function TextField({
       />
       {(error !== undefined || isNearLimit) && (
         <View style={styles.footer}>
-          <View style={styles.error}>{error !== undefined && <FieldError message={error} />}</View>
+          <View style={styles.error}>{error !== undefined && <FieldError key={submitCount} message={error} />}</View>
           {isNearLimit && (
             <AppText variant="caption" color={characterCount > maxCharacterCount ? 'danger' : 'secondaryText'}>
               {strings.common.characterCount(characterCount, maxCharacterCount)}
