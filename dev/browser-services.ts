@@ -33,6 +33,7 @@ export function createBrowserServices(photosSwitch: string | null): Services {
   let photoAccess = parsePhotoAccess(photosSwitch);
   return {
     keyValueStore: createAsyncStorage('nidan'),
+    draftStore: createAsyncStorage('nidan-draft'),
     fileStore: browserFileStore,
     imagePicker: { requestAccess: async () => photoAccess, pickImages: () => pickFiles('image/*,.heic,.heif') },
     documentPicker: { pickPdfs: () => pickFiles('application/pdf') },

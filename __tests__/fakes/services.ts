@@ -11,6 +11,7 @@ export function createFakeServices({ entries = {}, ...overrides } = {}) {
   const fileStore = createFakeFileStore();
   return {
     keyValueStore: createFakeKeyValueStore(entries),
+    draftStore: createFakeKeyValueStore(),
     fileStore,
     ...createFakePickers(fileStore),
     PdfViewer: FakePdfViewer,

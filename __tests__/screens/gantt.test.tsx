@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, launchProject, PHONE, press, restartApp } from '../support/app';
+import { enterText, launchProject, PHONE, press, restartApp, setAppState } from '../support/app';
 import {
   DAY_WIDTH,
   getBarBox,
@@ -168,14 +167,12 @@ test('the language switch moves no week column', async () => {
 });
 
 test('the today line and the overdue mark move when the app resumes on the next day', async () => {
-  const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const duePlan = createPlan([{ title: 'Report', endDate: '2026-12-31' }]);
   await launchChart(duePlan, { now: '2026-12-31T23:59' });
   const todayX = getTodayX();
 
   jest.setSystemTime(new Date('2027-01-01T08:00'));
-  act(() => addEventListener.mock.calls.findLast(([type]) => type === 'change')[1]('active'));
-  await advanceTime();
+  await setAppState('active');
 
   expect(getTodayX()).toBe(todayX + DAY_WIDTH);
   expect(getChart().getByRole('button', { name: 'Report, 1 day overdue' })).toBeOnTheScreen();

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DISK_FULL_ERROR } from '../fakes/key-value-store';
-import { advanceTime, launchProject, PHONE, listRowIds, press, restartApp } from '../support/app';
+import { advanceTime, launchProject, listRowIds, PHONE, press, restartApp, setAppState } from '../support/app';
 import { createPlan } from '../support/plans';
 
 const plan = createPlan([
@@ -101,10 +100,9 @@ describe('when the date changes', () => {
 
   test('a task becomes overdue on return to the foreground', async () => {
     await launchProject(duePlan, { now: '2026-12-31T23:59' });
-    const [, handleAppStateChange] = AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change');
 
     jest.setSystemTime(new Date('2027-01-01T08:00'));
-    act(() => handleAppStateChange('active'));
+    await setAppState('active');
 
     expect(screen.getByText(/1 day overdue/)).toBeOnTheScreen();
   });

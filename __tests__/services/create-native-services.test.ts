@@ -38,7 +38,7 @@ test('stores records with generated ids in the named SQLite database', async () 
   const { actions } = await loadStore(services);
   await actions.createProject({ name: 'Garden' });
 
-  expect(createAsyncStorage.mock.calls).toEqual([['nidan']]);
+  expect(createAsyncStorage.mock.calls).toEqual([['nidan'], ['nidan-draft']]);
   expect(services.keyValueStore.entries.get('projects')).toContain('Garden');
 });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -55,6 +55,14 @@ export async function enterText(label, text) {
 
 export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await advanceTime();
+}
+
+/** Calls every AppState listener that has not been removed. */
+export async function setAppState(status) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter((_call, index) => results[index].value.remove.mock.calls.length === 0);
+  act(() => activeCalls.forEach(([, listener]) => listener(status)));
   await advanceTime();
 }
 

@@ -70,6 +70,12 @@ export const taskSchema = z
   })
   .refine(isDateOrderValid, DATE_ORDER_ISSUE);
 
+/** Unsaved edits, which need not be within the limits yet. */
+export const taskDraftSchema = z.object({
+  taskId: idSchema,
+  edits: z.object({ ...taskFieldsSchema.shape, title: z.string(), memo: z.string() }).partial(),
+});
+
 export const attachmentSchema = z.object({
   id: idSchema,
   taskId: idSchema,
@@ -93,6 +99,7 @@ export const settingsSchema = z.object({
 
 export type Project = z.infer<typeof projectSchema>;
 export type ProjectFields = z.infer<typeof projectFieldsSchema>;
+export type TaskDraft = z.infer<typeof taskDraftSchema>;
 export type Task = z.infer<typeof taskSchema>;
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 export type TaskStatus = Task['status'];

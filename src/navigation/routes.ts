@@ -1,9 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TaskDraft } from '@/domain/schemas';
+
 export type RootStackParams = {
   Home: undefined;
-  /** With `chartTarget` the project opens on its Gantt tab, at that task if one is named. */
-  Project: { projectId: string; chartTarget?: { taskId?: string } };
+  /** `chartTarget` opens the Gantt tab, at that task if one is named. `draft` opens a task's detail with its edits. */
+  Project: { projectId: string; chartTarget?: { taskId?: string }; draft?: TaskDraft };
   Settings: undefined;
   ImageViewer: { attachmentId: string };
   PdfViewer: { attachmentId: string };

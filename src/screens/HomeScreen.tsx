@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useDraftRestoration } from '@/hooks/use-draft-backup';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useOpenTask } from '@/hooks/use-task-detail';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -59,6 +60,7 @@ function HomeContent({ navigation }: Pick<RootScreenProps<'Home'>, 'navigation'>
 }
 
 export function HomeScreen({ navigation }: RootScreenProps<'Home'>): ReactElement {
+  useDraftRestoration();
   return (
     <Screen isEdgeToEdge>
       <TaskEditorHost>

@@ -13,6 +13,8 @@ export type HapticFeedback = 'light' | 'selection' | 'success' | 'error';
 /** Everything that touches the device. Each entry point passes its own implementation to App. */
 export interface Services {
   keyValueStore: KeyValueStore;
+  /** Holds the unsaved edits of a task while the app is in the background. */
+  draftStore: KeyValueStore;
   fileStore: FileStore;
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;

@@ -2,7 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TaskPosition } from '@/domain/date-presets';
 import { findTaskNode, type Records } from '@/domain/records';
-import { type FieldErrors, findFieldErrors, type Task, type TaskFields, taskFieldsSchema } from '@/domain/schemas';
+import {
+  type FieldErrors,
+  findFieldErrors,
+  type Task,
+  type TaskDraft,
+  type TaskFields,
+  taskFieldsSchema,
+} from '@/domain/schemas';
 import { dropSupersededEdits, getEffectiveEdits, type TaskEdits } from '@/domain/task-edits';
 
 import type { AppStore } from './create-app-store';
@@ -30,10 +37,13 @@ export interface TaskEditor {
   subscribeToRecords(): () => void;
 }
 
-export function createTaskEditor({ store: appStore, actions, services }: AppStore): TaskEditor {
+export function createTaskEditor(
+  { store: appStore, actions, services }: AppStore,
+  initialDraft?: TaskDraft,
+): TaskEditor {
   const store = createStore<TaskEditorState>(() => ({
-    openTaskId: null,
-    edits: {},
+    openTaskId: initialDraft?.taskId ?? null,
+    edits: initialDraft?.edits ?? {},
     errors: null,
     submitCount: 0,
     composerTarget: null,

@@ -6,7 +6,9 @@ import { useStore } from 'zustand';
 
 import { TaskComposer } from '@/components/tasks/TaskComposer';
 import { TouchShield } from '@/components/ui/TouchShield';
+import type { TaskDraft } from '@/domain/schemas';
 import { useAppStore } from '@/hooks/use-app-store';
+import { useDraftBackup } from '@/hooks/use-draft-backup';
 import { useBottomSafeInset, useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import { ContentWidthContext, TaskEditorContext } from '@/hooks/use-task-detail';
 import { useScreenRemovalGuard } from '@/hooks/use-unsaved-changes';
@@ -28,14 +30,20 @@ interface TaskEditorHostProps {
   children: ReactNode;
   /** True if `children` have the project's rail or bottom bar. */
   hasTabBar?: boolean;
+  initialDraft?: TaskDraft;
   onTaskAdded?: (taskId: string) => void;
 }
 
 /** Gives a screen its task detail and composer. It fills the window, and leaves the top and left insets to `children`. */
-export function TaskEditorHost({ children, hasTabBar = false, onTaskAdded }: TaskEditorHostProps): ReactElement {
+export function TaskEditorHost({
+  children,
+  hasTabBar = false,
+  initialDraft,
+  onTaskAdded,
+}: TaskEditorHostProps): ReactElement {
   const appStore = useAppStore();
   const navigation = useNavigation();
-  const [editor] = useState(() => createTaskEditor(appStore));
+  const [editor] = useState(() => createTaskEditor(appStore, initialDraft));
   const openTaskId = useStore(editor.store, (state) => state.openTaskId);
   const composerTarget = useStore(editor.store, (state) => state.composerTarget);
   const hasUnsavedChanges = useStore(editor.store, editor.hasUnsavedEdits);
@@ -58,6 +66,7 @@ export function TaskEditorHost({ children, hasTabBar = false, onTaskAdded }: Tas
   };
 
   useEffect(() => editor.subscribeToRecords(), [editor]);
+  useDraftBackup(editor);
   useScreenRemovalGuard({ hasUnsavedChanges, save: editor.save }, () => editor.showTask(null));
   // A back swipe over a covering detail would leave the whole project.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isCovered }), [navigation, isCovered]);

@@ -19,6 +19,7 @@ export function createNativeServices(appVersion: string): Services {
   const [{ languageCode, regionCode }] = getLocales();
   return {
     keyValueStore: createAsyncStorage('nidan'),
+    draftStore: createAsyncStorage('nidan-draft'),
     fileStore: nativeFileStore,
     imagePicker: nativeImagePicker,
     documentPicker: nativeDocumentPicker,

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, launchProject, openTask, press, restartApp, setAppState } from '../support/app';
+import { createPlan } from '../support/plans';
+import { readStoredTask } from '../support/store';
+
+const plan = createPlan([{ title: 'Literature review' }]);
+
+async function leaveWithUnsavedMemo() {
+  const services = await launchProject(plan);
+  await openTask(plan.ids['Literature review']);
+  await enterText('Memo', 'Köppen, 1918');
+  await setAppState('background');
+  return services;
+}
+
+test('edits that were unsaved when the app ended in the background are back at the next launch', async () => {
+  const services = await leaveWithUnsavedMemo();
+
+  await restartApp(services);
+  await press('Save');
+
+  expect(readStoredTask(services, 'Literature review').memo).toBe('Köppen, 1918');
+});
+
+test('a draft is restored only once', async () => {
+  const services = await leaveWithUnsavedMemo();
+  await restartApp(services);
+
+  await restartApp(services);
+
+  expect(screen.queryByTestId('task-detail')).toBeNull();
+});
+
+test('the stored draft is deleted when the app becomes active again', async () => {
+  const services = await leaveWithUnsavedMemo();
+
+  await setAppState('active');
+
+  expect(services.draftStore.entries.size).toBe(0);
+});

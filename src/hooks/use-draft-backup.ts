@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { storeDraft, takeStoredDraft } from '@/storage/draft';
+import type { TaskEditor } from '@/store/task-editor-store';
+
+import { useAppStore, useServices } from './use-app-store';
+
+/** Stores the editor's unsaved edits while the app is in the background, where the system can end it without notice. */
+export function useDraftBackup(editor: TaskEditor): void {
+  const { draftStore } = useServices();
+
+  useEffect(() => {
+    let hasStoredDraft = false;
+    const subscription = AppState.addEventListener('change', (status) => {
+      const { openTaskId: taskId, edits } = editor.store.getState();
+      const draft = status !== 'active' && taskId !== null && editor.hasUnsavedEdits() ? { taskId, edits } : null;
+      if (draft || hasStoredDraft) void storeDraft(draftStore, draft);
+      hasStoredDraft = draft !== null;
+    });
+    return () => subscription.remove();
+  }, [draftStore, editor]);
+}
+
+/** Reopens the task that had unsaved edits when the app was ended. */
+export function useDraftRestoration(): void {
+  const { store, actions, services } = useAppStore();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    void takeStoredDraft(services.draftStore).then((draft) => {
+      const task = draft && store.getState().records.tasks.get(draft.taskId);
+      if (!task) return;
+      navigation.navigate('Project', { projectId: task.projectId, draft });
+      actions.showToast({ message: ({ tasks }) => tasks.draftRestored });
+    });
+  }, [store, actions, services, navigation]);
+}
