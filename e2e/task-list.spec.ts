@@ -68,6 +68,17 @@ test('a drop outside the siblings that changes no order returns the row', async 
   await expect.poll(() => getCenter(getRow(page, 'Paint'))).toEqual(initialCenter);
 });
 
+test('a downward drag from the top row does not scroll up', async ({ page }) => {
+  await openList(page);
+  await getRow(page, 'Paint').evaluate((row) => row.scrollIntoView());
+  const { y: initialY } = await getCenter(getRow(page, 'Task 5'));
+
+  await dragRow(page, 'Paint', 'Task 2', LONG_PRESS_MS);
+
+  await expect(page.getByText('Move it to “Task 2”?')).toBeVisible();
+  expect((await getCenter(getRow(page, 'Task 5'))).y).toBe(initialY);
+});
+
 test('a swipe scrolls the list and reorders nothing', async ({ page }) => {
   await openList(page);
 

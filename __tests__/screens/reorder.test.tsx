@@ -42,13 +42,13 @@ test('a subtask dropped under another parent stays with its own', async () => {
   expect(listRowTitles()).toEqual(['Design', 'Review', 'Sketch', 'Build', 'Paint']);
 });
 
-test('a drop under another parent that changes no order offers the move', async () => {
+test('a drop under another parent that changes no order offers the move to that position', async () => {
   await launchProject(plan);
-  await dropRow(2, 4);
+  await dropRow(2, 3);
 
   await press('Move');
 
-  expect(listRowTitles()).toEqual(['Design', 'Sketch', 'Build', 'Paint', 'Review']);
+  expect(listRowTitles()).toEqual(['Design', 'Sketch', 'Build', 'Review', 'Paint']);
 });
 
 test('a dropped row returns if the write fails', async () => {

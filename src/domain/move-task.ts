@@ -5,13 +5,17 @@ import type { Task } from './schemas';
 import { getNextSortIndex, renumberTasks } from './task-order';
 import { isLeaf, type TaskNode } from './task-tree';
 
-/** Returns `task` with the sortIndex that follows `previousTask`, then the siblings that are renumbered for it. */
-export function insertTaskAfter(records: Records, task: Task, previousTask: Task): Task[] {
-  const siblings = getChildNodes(records, previousTask.projectId, previousTask.parentId).map((node) => node.task);
-  const insertIndex = siblings.indexOf(previousTask) + 1;
+/** Returns `task` with the sortIndex for `insertIndex`, then the siblings that are renumbered for it. */
+function insertTask(records: Records, task: Task, insertIndex: number): Task[] {
+  const siblings = getChildNodes(records, task.projectId, task.parentId).map((node) => node.task);
   const renumberedTasks = renumberTasks([...siblings.slice(0, insertIndex), task, ...siblings.slice(insertIndex)]);
   const insertedTask = renumberedTasks.find(({ id }) => id === task.id) ?? task;
   return [insertedTask, ...renumberedTasks.filter(({ id }) => id !== task.id)];
+}
+
+export function insertTaskAfter(records: Records, task: Task, previousTask: Task): Task[] {
+  const siblings = getChildNodes(records, previousTask.projectId, previousTask.parentId);
+  return insertTask(records, task, siblings.findIndex((node) => node.task === previousTask) + 1);
 }
 
 /** Lists the parents that a task can move to. A task with subtasks has none, because they would be a third level. */
@@ -21,12 +25,13 @@ export function listParentCandidates(records: Records, node: TaskNode): TaskNode
   return getTaskTree(records, projectId).filter(({ task }) => task.id !== id && task.id !== parentId);
 }
 
-/** Makes a task the last subtask of `parentId`. */
-export function moveTaskToParent(records: Records, taskId: string, parentId: string): ChangeSet {
+/** Makes a task a subtask of `parentId`: the one at `index`, or else the last. */
+export function moveTaskToParent(records: Records, taskId: string, parentId: string, index?: number): ChangeSet {
   const node = getTaskNode(records, taskId);
   const parent = listParentCandidates(records, node).find(({ task }) => task.id === parentId);
   if (!parent) throw new RuleError('invalidChange', `Task ${parentId} is not a valid new parent of task ${taskId}`);
-  return { tasks: { put: [{ ...node.task, parentId, sortIndex: getNextSortIndex(parent.subtasks) }] } };
+  const task = { ...node.task, parentId, sortIndex: getNextSortIndex(parent.subtasks) };
+  return { tasks: { put: index === undefined ? [task] : insertTask(records, task, index) } };
 }
 
 /** Makes a subtask the parent task that follows its former parent. */

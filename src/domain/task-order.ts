@@ -45,14 +45,21 @@ export function getDropSiblingIndex(rows: readonly TaskNode[], fromRowIndex: num
   return rowsAboveDrop.filter((row) => row.task.parentId === draggedRow?.task.parentId).length;
 }
 
-/** Returns the parent in whose group a subtask was dropped, if that is not its own. */
-export function findOtherParentAtDrop(
+export interface ForeignDrop {
+  parent: Task;
+  /** Among the subtasks of `parent`. */
+  index: number;
+}
+
+/** Returns where a subtask was dropped, if that is under another parent than its own. */
+export function findForeignDrop(
   rows: readonly TaskNode[],
   fromRowIndex: number,
   toRowIndex: number,
-): Task | null {
+): ForeignDrop | null {
   const ownParentId = rows[fromRowIndex]?.task.parentId;
-  const rowsAboveDrop = listRowsAboveDrop(rows, fromRowIndex, toRowIndex);
-  const parent = rowsAboveDrop.filter((row) => row.task.parentId === null).at(-1)?.task;
-  return ownParentId && parent && parent.id !== ownParentId ? parent : null;
+  const tasksAboveDrop = listRowsAboveDrop(rows, fromRowIndex, toRowIndex).map((row) => row.task);
+  const parent = tasksAboveDrop.filter((task) => task.parentId === null).at(-1);
+  if (!ownParentId || !parent || parent.id === ownParentId) return null;
+  return { parent, index: tasksAboveDrop.filter((task) => task.parentId === parent.id).length };
 }

@@ -1,6 +1,7 @@
 import { SPACING } from '@/theme/metrics';
 import { FLOATING_BUTTON_SIZE } from '@/theme/window-layout';
 
+import { useBottomSafeInset } from './use-keyboard';
 import { useIsComposerOpen } from './use-task-detail';
 import { useWindowLayout } from './use-window-layout';
 
@@ -12,4 +13,10 @@ export function useContentBottomInset(): number {
   const isComposerOpen = useIsComposerOpen();
   if (isComposerOpen) return COMPOSER_HEIGHT * rowScale + SPACING.xl;
   return isCompact ? FLOATING_BUTTON_SIZE + SPACING.xxxl : SPACING.lg;
+}
+
+/** The bottom safe-area inset of the List or Gantt tab. In a compact window the tab bar covers it. */
+export function useTabBottomInset(): number {
+  const bottomInset = useBottomSafeInset();
+  return useWindowLayout().isCompact ? 0 : bottomInset;
 }

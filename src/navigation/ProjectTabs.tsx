@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FloatingAddButton } from '@/components/projects/FloatingAddButton';
 import { ProjectTabBar } from '@/components/projects/ProjectTabBar';
-import { useBottomSafeInset } from '@/hooks/use-keyboard';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { ProjectGanttScreen } from '@/screens/ProjectGanttScreen';
 import { ProjectListScreen } from '@/screens/ProjectListScreen';
@@ -15,13 +14,12 @@ import type { ProjectTabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<ProjectTabParams>();
 
-/** Applies the insets that the tab bar does not cover. Tabs are transparent, so the inactive one is hidden. */
+/** Applies the top and left insets that the tab bar does not cover. Tabs are transparent, so the inactive one is hidden. */
 function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const { isCompact } = useWindowLayout();
   const { top, left } = useSafeAreaInsets();
-  const bottom = useBottomSafeInset();
   const isActive = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  const insets = isCompact ? { paddingTop: top, paddingLeft: left } : { paddingTop: top, paddingBottom: bottom };
+  const insets = { paddingTop: top, paddingLeft: isCompact ? left : 0 };
   return (
     <View style={[styles.frame, insets, !isActive && styles.inactive]}>
       {children}

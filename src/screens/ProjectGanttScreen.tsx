@@ -13,6 +13,7 @@ import { NoResults } from '@/components/tasks/NoResults';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { summarizeProject } from '@/domain/project-summary';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
+import { useContentBottomInset, useTabBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -22,8 +23,14 @@ const CHART_MARGIN = SPACING.md;
 
 function NoTasks(): ReactElement {
   const strings = useDictionary();
+  const bottomInset = useContentBottomInset();
   return (
-    <EmptyState icon="event" title={strings.gantt.emptyTitle} message={strings.gantt.noTasksMessage}>
+    <EmptyState
+      icon="event"
+      title={strings.gantt.emptyTitle}
+      message={strings.gantt.noTasksMessage}
+      bottomInset={bottomInset}
+    >
       <AddTaskButtons />
     </EmptyState>
   );
@@ -49,6 +56,7 @@ export function ProjectGanttScreen(): ReactElement {
   );
   const revealRequest = useChartRevealRequest();
   const width = useProjectPaneWidth() - 2 * CHART_MARGIN;
+  const marginBottom = useTabBottomInset();
   const hasTasks = tree.length > 0;
   const emptyState = hasTasks ? <NoResults /> : <NoTasks />;
 
@@ -59,7 +67,7 @@ export function ProjectGanttScreen(): ReactElement {
         controls={hasTasks && <ChartControls scale={scale} onSelectScale={selectScale} onShowToday={showToday} />}
       />
       {visibleTree.length > 0 ? (
-        <View style={styles.content}>
+        <View style={[styles.content, { marginBottom }]}>
           {summarizeProject(tree).range === null && <NoDatesNotice />}
           <ProjectChart
             ref={chartRef}

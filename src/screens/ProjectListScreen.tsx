@@ -6,12 +6,19 @@ import { NoResults } from '@/components/tasks/NoResults';
 import { TaskList } from '@/components/tasks/TaskList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDictionary } from '@/hooks/use-app-store';
+import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectView } from '@/hooks/use-project-view';
 
 function NoTasks(): ReactElement {
   const strings = useDictionary();
+  const bottomInset = useContentBottomInset();
   return (
-    <EmptyState icon="playlist-add" title={strings.tasks.emptyTitle} message={strings.tasks.emptyMessage}>
+    <EmptyState
+      icon="playlist-add"
+      title={strings.tasks.emptyTitle}
+      message={strings.tasks.emptyMessage}
+      bottomInset={bottomInset}
+    >
       <AddTaskButtons />
     </EmptyState>
   );

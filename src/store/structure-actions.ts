@@ -14,7 +14,7 @@ import { commitWithUndo } from './undo';
 
 /** Each action expands the parents that receive subtasks. */
 export interface StructureActions {
-  moveTaskToParent(taskId: string, parentId: string): Promise<Commit | null>;
+  moveTaskToParent(taskId: string, parentId: string, index?: number): Promise<Commit | null>;
   makeParentTask(taskId: string): Promise<Commit | null>;
   duplicateTask(taskId: string): Promise<Commit | null>;
   /** Resolves with the new project, or null if it was not saved. */
@@ -39,11 +39,11 @@ function createDuplicatedToast(records: Records, taskId: string): Toast {
 
 export function createStructureActions(context: StoreContext): StructureActions {
   return {
-    moveTaskToParent: (taskId, parentId) =>
+    moveTaskToParent: (taskId, parentId, index) =>
       commitWithUndo(
         context,
         ({ records, settings }) => ({
-          ...moveTaskToParent(records, taskId, parentId),
+          ...moveTaskToParent(records, taskId, parentId, index),
           settings: expandTasks(settings, [parentId]),
         }),
         () => ({ message: (strings) => strings.structure.movedToParent }),

@@ -99,7 +99,11 @@ export const COMMANDS = {
     weight: 6,
     target: 'tasks',
     mayBeRejected: true,
-    createArguments: (task, { otherIndex }, { tasks }) => [task.id, selectItem(tasks, otherIndex).id],
+    createArguments: (task, { otherIndex }, { tasks }) => [
+      task.id,
+      selectItem(tasks, otherIndex).id,
+      [undefined, 0, 1][otherIndex % 3],
+    ],
   },
   makeParentTask: { weight: 4, target: 'tasks', createArguments: (task) => [task.id] },
 

@@ -6,7 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { createItemLayoutGetter } from '@/components/ui/item-layout';
 import type { TaskNode } from '@/domain/task-tree';
 import { useAppState } from '@/hooks/use-app-store';
-import { useContentBottomInset } from '@/hooks/use-content-bottom-inset';
+import { useContentBottomInset, useTabBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
 import { useTreeStructure } from '@/hooks/use-tree-structure';
@@ -19,6 +19,8 @@ import { useRowReordering } from './use-row-reordering';
 
 /** The pan starts just after the row's long press, so that it never competes with scrolling or the back swipe. */
 const PAN_DELAY_MS = DURATION.longPress + 20;
+/** The list reads a velocity of 0 as upward, so a short distance would scroll up when a drag starts on the top row. */
+const AUTOSCROLL_ACTIVATION_DISTANCE = 24;
 const MIN_HEADER_HEIGHT = 120;
 /** A revealed row is shown this far from the top, where neither the composer nor the keyboard covers it. */
 const REVEAL_OFFSET = SUBTASK_ROW_HEIGHT;
@@ -33,7 +35,7 @@ export function TaskList(): ReactElement {
   const { visibleTree, isFiltered, revealRequest } = useProjectView();
   const expandedTaskIds = useAppState((state) => state.settings.expandedTaskIds);
   const { isCompact, isShort, height, rowScale } = useWindowLayout();
-  const paddingBottom = useContentBottomInset();
+  const paddingBottom = useContentBottomInset() + useTabBottomInset();
   const [paddingLeft, paddingRight] = isCompact ? [SPACING.md, SPACING.md] : [SPACING.xl, SPACING.lg];
   const layout = getRowLayout(useProjectPaneWidth() - paddingLeft - paddingRight, rowScale);
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
@@ -89,6 +91,7 @@ export function TaskList(): ReactElement {
       initialNumToRender={Math.ceil((height - MIN_HEADER_HEIGHT) / PARENT_ROW_HEIGHT)}
       windowSize={3}
       cellAnimations={LIFTED_ROW_STYLE}
+      autoscrollActivationDelta={AUTOSCROLL_ACTIVATION_DISTANCE}
       panGesture={panGesture}
       onDragEnd={handleDragEnd}
       onReorder={handleDrop}

@@ -2,7 +2,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { useDictionary } from '@/hooks/use-app-store';
+import { useActions, useDictionary } from '@/hooks/use-app-store';
 import { DURATION, OPACITY, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { TaskMenuButton } from './TaskMenuButton';
@@ -17,6 +17,7 @@ interface WideRowControlsProps {
 /** The menu button and the drag handle. They mount after the row's content, which therefore appears sooner. */
 export function WideRowControls({ taskId, title, onDragStart }: WideRowControlsProps): ReactElement {
   const strings = useDictionary();
+  const { showToast } = useActions();
   const isMounted = useDeferredValue(true, false);
   return (
     <View style={[styles.controls, onDragStart && styles.withHandle]}>
@@ -26,6 +27,7 @@ export function WideRowControls({ taskId, title, onDragStart }: WideRowControlsP
         <Pressable
           aria-hidden
           tabIndex={-1}
+          onPress={() => showToast({ message: ({ tasks }) => tasks.dragHint })}
           onLongPress={onDragStart}
           delayLongPress={DURATION.longPress}
           style={({ pressed }) => [styles.handle, pressed && styles.pressedHandle]}

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { applyChanges } from '@/domain/change-set';
 import { getTaskTree } from '@/domain/records';
 import type { Task } from '@/domain/schemas';
-import { findOtherParentAtDrop, getDropSiblingIndex, reorderTask } from '@/domain/task-order';
+import { findForeignDrop, type ForeignDrop, getDropSiblingIndex, reorderTask } from '@/domain/task-order';
 import { flattenTree, type TaskNode, type TaskTree } from '@/domain/task-tree';
 import { useAppStore } from '@/hooks/use-app-store';
 
@@ -37,10 +37,12 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     setDraggedTaskId(taskId);
   }
 
-  function offerMove(task: Task, parent: Task): void {
+  function offerMove(task: Task, { parent, index }: ForeignDrop): void {
     actions.showToast({
       message: ({ tasks }) => tasks.moveOffer(parent.title),
-      actions: [{ label: ({ tasks }) => tasks.acceptMove, run: () => actions.moveTaskToParent(task.id, parent.id) }],
+      actions: [
+        { label: ({ tasks }) => tasks.acceptMove, run: () => actions.moveTaskToParent(task.id, parent.id, index) },
+      ],
     });
   }
 
@@ -57,8 +59,8 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     await actions.reorderTask(task.id, siblingIndex);
     setPendingTree(null);
     // A drag only reorders siblings, so a drop under another parent needs the user's confirmation.
-    const otherParent = findOtherParentAtDrop(rows, from, to);
-    if (otherParent && !changes.tasks) offerMove(task, otherParent);
+    const foreignDrop = findForeignDrop(rows, from, to);
+    if (foreignDrop && !changes.tasks) offerMove(task, foreignDrop);
   }
 
   const endDrag = (event: ReorderableListReorderEvent): void => {

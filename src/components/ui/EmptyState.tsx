@@ -18,6 +18,8 @@ interface EmptyStateProps {
   message?: string;
   /** 1 if the screen has no other title. */
   headingLevel?: 1 | 2;
+  /** The height that something covers at the bottom. */
+  bottomInset?: number;
   /** Buttons, the primary one first. */
   children?: ReactNode;
 }
@@ -29,6 +31,7 @@ export function EmptyState({
   title,
   message,
   headingLevel = 2,
+  bottomInset = 0,
   children,
 }: EmptyStateProps): ReactElement {
   const { isShort } = useWindowLayout();
@@ -36,7 +39,11 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+      contentContainerStyle={[
+        styles.content,
+        isShort && styles.shortContent,
+        { paddingBottom: SPACING.xl + bottomInset },
+      ]}
     >
       {!isKeyboardVisible && <Illustration subject={subject} icon={icon} />}
       <View style={styles.details}>
