@@ -29,12 +29,14 @@ async function captureLanguage(browser, name, language) {
     window.setTimeout = (callback, delay, ...args) =>
       originalSetTimeout(callback, delay === toastTimeout ? 600_000 : delay, ...args);
   }, TOAST_TIMEOUT_MS);
+  const session = await page.context().newCDPSession(page);
+  const setInsets = (insets) => session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await setInsets(WINDOWS[0].insets);
   await SCENES[name](createDriver(page, language));
   await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
   const rows = COLOR_SCHEMES.map(() => []);
-  const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of WINDOWS) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await setInsets(insets);
     await page.setViewportSize({ width, height });
     for (const [index, colorScheme] of COLOR_SCHEMES.entries()) {
       await page.emulateMedia({ colorScheme });

@@ -54,7 +54,7 @@ describe('shiftDates', () => {
 });
 
 test('previewShift counts the tasks that move and stay, and gives the new project range', () => {
-  expect(previewShift(records, request)).toEqual({
+  expect(previewShift(records, request)).toMatchObject({
     taskCount: 4,
     skippedCount: 1,
     projectRange: createRange('2026-06-01', '2026-07-07'),

@@ -27,6 +27,7 @@ test.each([
   ['formatShortRange', '2026-04-01', '2027-03-31', 'Apr 1 – Mar 31, 2027', '2026年4月1日 – 3月31日'],
   ['formatShortRange', '2026-04-01', '2027-04-01', 'Apr 2026 – Apr 2027', '2026年4月 – 2027年4月'],
   ['formatRangeWithoutYear', '2026-06-01', '2026-06-09', 'Jun 1 – Jun 9', '6月1日 – 6月9日'],
+  ['formatRangeWithWeekdays', '2026-06-01', '2026-06-09', 'Jun 1 (Mon) – Jun 9 (Tue)', '6月1日 (月) – 6月9日 (火)'],
   ['formatRangeWithoutYear', '2026-06-01', null, 'Jun 1', '6月1日'],
 ])('%s from %s to %s gives %j and %j', (formatName, startDate, endDate, expectedEnglish, expectedJapanese) => {
   expect(en.dates[formatName](toDayRange({ startDate, endDate }))).toBe(expectedEnglish);

@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
-import { getControl, advanceTime, enterText, launchApp, listRowIds, openTask, PHONE, press } from '../support/app';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  getDetail,
+  launchApp,
+  listRowIds,
+  openTask,
+  PHONE,
+  press,
+} from '../support/app';
 import { createEntries, createPlan } from '../support/plans';
 
 /** Today is 2026-05-01. */
@@ -39,6 +49,27 @@ test('rows are the leaf tasks of all projects, each with its project and parent'
 
   expect(listRowIds()).toEqual([thesis.ids.Outline, kitchen.ids.Sketch]);
   expect(screen.getByText('Kitchen renovation › Design')).toBeOnTheScreen();
+});
+
+test('the detail of a subtask names its project', async () => {
+  const plan = createPlan([{ title: 'Design', subtasks: [{ title: 'Sketch', endDate: '2026-05-03' }] }]);
+  await launchAgenda([plan]);
+
+  await openTask(plan.ids.Sketch);
+
+  expect(getDetail().getByText('Kitchen renovation › Design')).toBeOnTheScreen();
+});
+
+test('a task that ends on a Japanese holiday is marked', async () => {
+  const plan = createPlan([
+    { title: 'Report', endDate: '2026-05-05' },
+    { title: 'Review', endDate: '2026-05-07' },
+  ]);
+  const entries = createEntries([plan], { settings: { showJapaneseHolidays: true } });
+
+  await launchAgenda([], { services: createFakeServices({ entries }) });
+
+  expect(screen.getByRole('button', { name: /holiday/ })).toHaveTextContent(/Report/);
 });
 
 test('a completed task stays until the tab is left', async () => {

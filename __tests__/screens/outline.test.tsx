@@ -60,7 +60,7 @@ test('an answer does not apply to a question about another cell', async () => {
   await pasteOutline('Order\t6/1');
   await press('Jun 1, 2026', 'radio');
   await enterText('Outline', 'Order\t1/6\t1/9');
-  expect(screen.getByText('Choose a date to add these tasks')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a date to continue')).toBeOnTheScreen();
 });
 
 test('the title of a sheet is added only on request', async () => {

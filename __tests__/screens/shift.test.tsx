@@ -29,6 +29,11 @@ test('the dialog shows the number of tasks that move and the new project end', a
   expect(screen.getByText('New project end: May 27, 2026')).toBeOnTheScreen();
 });
 
+test('the dialog shows the new dates of its task, with their weekdays', async () => {
+  await openShiftDialog('Menu for Sketch');
+  expect(screen.getByText('This task: May 11 (Mon) – May 15 (Fri)')).toBeOnTheScreen();
+});
+
 test('without a choice, the task and the unfinished tasks after it move one week later', async () => {
   const services = await openShiftDialog('Menu for Sketch');
   await press('Apply');
@@ -75,5 +80,5 @@ test('the preview is in Japanese', async () => {
   await launchProject(plan, { settings: { language: 'ja' } });
   await press('Sketchのメニュー');
   await press('日程をずらす', 'menuitem');
-  expect(screen.getByText('変更後の終了日：2026年5月27日')).toBeOnTheScreen();
+  expect(screen.getByText('全体の終了日：2026年5月27日')).toBeOnTheScreen();
 });

@@ -142,7 +142,7 @@ describe('a parent with subtasks', () => {
     await launchDetail('Design');
 
     expect(getDetail().getByText('This task’s status follows its subtasks.')).toBeOnTheScreen();
-    expect(getDetail().getByText('3 days · These dates follow its subtasks.')).toBeOnTheScreen();
+    expect(getDetail().getByText('3 days · Dates follow the subtasks.')).toBeOnTheScreen();
     expect(getDetail().queryByRole('radio')).toBeNull();
     expect(getDetail().queryByRole('button', { name: /^Start date/ })).toBeNull();
   });

@@ -33,6 +33,8 @@ export interface ShiftPreview {
   skippedCount: number;
   /** The project's range after the shift. */
   projectRange: DayRange | null;
+  /** The range of the request's task after the shift. */
+  taskRange: DayRange | null;
 }
 
 type DatedNode = TaskNode & { range: DayRange };
@@ -83,13 +85,17 @@ export function shiftDates(records: Records, request: ShiftRequest): ChangeSet {
 
 export function previewShift(records: Records, request: ShiftRequest): ShiftPreview {
   const shiftedNodes = new Set(listNodesToShift(records, request));
-  const ranges = listDatedNodes(getTaskTree(records, request.projectId)).map((node) =>
-    shiftedNodes.has(node) ? shiftRange(node.range, request.dayCount) : node.range,
-  );
+  const getRangeAfterShift = (nodes: readonly TaskNode[]): DayRange | null =>
+    mergeRanges(
+      listDatedNodes(nodes).map((node) =>
+        shiftedNodes.has(node) ? shiftRange(node.range, request.dayCount) : node.range,
+      ),
+    );
   return {
     taskCount: shiftedNodes.size,
     skippedCount: listNodesInScope(records, request).length - shiftedNodes.size,
-    projectRange: mergeRanges(ranges),
+    projectRange: getRangeAfterShift(getTaskTree(records, request.projectId)),
+    taskRange: request.taskId === undefined ? null : getRangeAfterShift([getTaskNode(records, request.taskId)]),
   };
 }
 

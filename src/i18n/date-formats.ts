@@ -42,6 +42,8 @@ interface DateFormats {
   formatShortRange: (range: DayRange) => string;
   /** "Jun 1 – Jun 9" */
   formatRangeWithoutYear: (range: DayRange) => string;
+  /** "Jun 1 (Mon) – Jun 9 (Tue)" */
+  formatRangeWithWeekdays: (range: DayRange) => string;
 }
 
 export function createDateFormats(language: Language, patterns: DatePatterns): DateFormats {
@@ -51,6 +53,10 @@ export function createDateFormats(language: Language, patterns: DatePatterns): D
 
   function formatEnds({ startDay, endDay }: DayRange, [startPattern, endPattern]: [string, string]): string {
     return `${format(startDay, startPattern)} – ${format(endDay, endPattern)}`;
+  }
+
+  function formatUniformRange(range: DayRange, pattern: string): string {
+    return range.startDay === range.endDay ? format(range.startDay, pattern) : formatEnds(range, [pattern, pattern]);
   }
 
   return {
@@ -75,9 +81,7 @@ export function createDateFormats(language: Language, patterns: DatePatterns): D
         isUnderOneYear ? patterns.range : [patterns.shortMonthAndYear, patterns.shortMonthAndYear],
       );
     },
-    formatRangeWithoutYear(range) {
-      if (range.startDay === range.endDay) return format(range.startDay, patterns.monthAndDay);
-      return formatEnds(range, [patterns.monthAndDay, patterns.monthAndDay]);
-    },
+    formatRangeWithoutYear: (range) => formatUniformRange(range, patterns.monthAndDay),
+    formatRangeWithWeekdays: (range) => formatUniformRange(range, `${patterns.monthAndDay} (ddd)`),
   };
 }

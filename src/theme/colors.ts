@@ -51,7 +51,8 @@ export const LIGHT_COLORS = {
   accentTint: withOpacity(LAVENDER, 0.3),
   selected: withOpacity(LAVENDER, 0.2),
   danger: '#C23A24',
-  dangerTint: withOpacity('#C23A24', 0.1),
+  // Opaque, because danger text would lose its contrast over the canvas gradient.
+  dangerTint: withOpacity('#F9EBE9', 1),
   saturday: '#2F5BD8',
   notStarted: '#85858E',
   inProgress: '#4F7CF7',

@@ -5,9 +5,11 @@ import { ProjectAvatar } from '@/components/projects/ProjectAvatar';
 import { GroupedRow } from '@/components/tasks/GroupedRow';
 import type { RowLayout } from '@/components/tasks/row-layout';
 import { StatusBadge } from '@/components/tasks/StatusBadge';
+import { formatTaskPath } from '@/components/tasks/task-path';
 import { TaskSummary } from '@/components/tasks/TaskSummary';
+import { getDayKind } from '@/domain/holidays';
 import type { TaskNode } from '@/domain/task-tree';
-import { useAppState } from '@/hooks/use-app-store';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useIsTaskOpen } from '@/hooks/use-task-detail';
 import { SPACING } from '@/theme/metrics';
 
@@ -21,10 +23,13 @@ interface AgendaRowProps {
 }
 
 export const AgendaRow = memo(function AgendaRow({ node, layout, isFirst, isLast }: AgendaRowProps): ReactElement {
+  const strings = useDictionary();
   const { id, projectId, parentId } = node.task;
   const projectName = useAppState((state) => state.records.projects.get(projectId)?.name ?? '');
   const parentTitle = useAppState((state) => parentId && state.records.tasks.get(parentId)?.title);
   const isOpen = useIsTaskOpen(id);
+  const showJapaneseHolidays = useAppState((state) => state.settings.showJapaneseHolidays);
+  const endsOnHoliday = node.range !== null && getDayKind(node.range.endDay, showJapaneseHolidays) === 'holiday';
   return (
     <GroupedRow
       testID={`task-row-${id}`}
@@ -37,7 +42,8 @@ export const AgendaRow = memo(function AgendaRow({ node, layout, isFirst, isLast
       <TaskSummary
         node={node}
         layout={layout}
-        path={parentTitle ? `${projectName} › ${parentTitle}` : projectName}
+        path={formatTaskPath(projectName, parentTitle)}
+        dateNote={endsOnHoliday ? strings.agenda.endsOnHoliday : undefined}
         style={styles.summary}
       />
       <StatusBadge node={node} layout={layout} />

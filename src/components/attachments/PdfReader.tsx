@@ -37,7 +37,7 @@ export function PdfReader({ attachment }: { attachment: Attachment }): ReactElem
     </LiveText>
   );
   return (
-    <ViewerFrame attachment={attachment} indicator={pageIndicator}>
+    <ViewerFrame attachment={attachment} indicator={pageIndicator} backgroundColor={colors.fillPressed}>
       {typeof uri === 'string' && (
         <PdfViewer
           uri={uri}

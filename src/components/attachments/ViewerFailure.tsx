@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -24,19 +23,14 @@ export function ViewerFailure({ attachment, failure }: { attachment: Attachment;
   const confirmRemoval = useConfirmRemoval(attachment);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.failure, { paddingBottom: insets.bottom }]}>
-      <EmptyState
-        subject="file"
-        icon={FAILURE_ICONS[failure]}
-        title={strings.failureTitles[failure]}
-        message={strings.failureMessages[failure]}
-      >
-        <Button label={strings.remove} icon="delete-outline" variant="destructive" onPress={confirmRemoval} />
-      </EmptyState>
-    </View>
+    <EmptyState
+      subject="file"
+      bottomInset={insets.bottom}
+      icon={FAILURE_ICONS[failure]}
+      title={strings.failureTitles[failure]}
+      message={strings.failureMessages[failure]}
+    >
+      <Button label={strings.remove} icon="delete-outline" variant="destructive" onPress={confirmRemoval} />
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { flex: 1 },
-});

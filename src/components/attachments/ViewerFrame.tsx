@@ -17,18 +17,21 @@ interface ViewerFrameProps {
   attachment: Attachment;
   /** The content of a pill that floats over the bottom of `children`, so showing it does not resize them. */
   indicator?: ReactNode;
+  /** Fills the area under the header, side insets included. */
+  backgroundColor?: string;
   children: ReactNode;
 }
 
-export function ViewerFrame({ attachment, indicator, children }: ViewerFrameProps): ReactElement {
+export function ViewerFrame({ attachment, indicator, backgroundColor, children }: ViewerFrameProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const confirmRemoval = useConfirmRemoval(attachment);
+  const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
   return (
-    <Screen>
-      <View style={styles.header}>
+    <Screen isEdgeToEdge>
+      <View style={[styles.header, sideInsets, { marginTop: insets.top }]}>
         <IconButton icon="arrow-back" label={strings.common.back} color="text" onPress={() => navigation.goBack()} />
         <AppText
           role="heading"
@@ -42,7 +45,9 @@ export function ViewerFrame({ attachment, indicator, children }: ViewerFrameProp
         </AppText>
         <IconButton icon="delete-outline" label={strings.attachments.removeAttachment} onPress={confirmRemoval} />
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, { backgroundColor }]}>
+        <View style={[styles.content, sideInsets]}>{children}</View>
+      </View>
       {indicator && <View style={[styles.indicator, { bottom: insets.bottom + SPACING.lg }]}>{indicator}</View>}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { SPACING } from '@/theme/metrics';
 
 import type { CalendarSelection } from './CalendarDay';
 import { MonthCalendar } from './MonthCalendar';
-import { useShownMonth } from './use-shown-month';
+import { useCalendarView } from './use-calendar-view';
 
 interface CalendarDialogProps {
   title: string;
@@ -42,8 +42,8 @@ export function CalendarDialog({
   const { language, showJapaneseHolidays } = useAppState((state) => state.settings);
   const holidayName = showJapaneseHolidays && pickedDay !== null && getHolidayName(pickedDay, language);
   // A rotation moves the calendar and so remounts it.
-  const [monthIndex, showMonth] = useShownMonth(selection);
-  const calendar = <MonthCalendar selection={selection} monthIndex={monthIndex} onShowMonth={showMonth} />;
+  const view = useCalendarView(selection);
+  const calendar = <MonthCalendar selection={selection} view={view} />;
 
   return (
     <Dialog

@@ -42,7 +42,7 @@ export function DateFieldTabs({ dates, activeField, onSelect }: DateFieldTabsPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   tabs: { flexDirection: 'row', gap: SPACING.sm },
   tab: {
     flex: 1,
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
     borderWidth: BORDER_WIDTH.medium,
-    borderColor: colors.divider,
+    borderColor: isDark ? colors.strongBorder : colors.divider,
     backgroundColor: colors.nested,
   },
   activeTab: { borderColor: colors.accent, backgroundColor: colors.selected },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,26 +12,21 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { type CalendarSelection, CalendarSelectionContext } from './CalendarDay';
 import { MonthGrid } from './MonthGrid';
 import { MonthOptions, OPTION_COUNT } from './MonthOptions';
+import type { CalendarView } from './use-calendar-view';
 
 /** Six weeks and the weekday labels, so the dialog keeps its height from month to month. */
 const GRID_HEIGHT = 6 * TOUCH_TARGET_SIZE + SPACING.lg;
 
-interface MonthCalendarProps {
-  selection: CalendarSelection;
-  monthIndex: number;
-  onShowMonth: (monthIndex: number) => void;
-}
-
-export function MonthCalendar({ selection, monthIndex, onShowMonth }: MonthCalendarProps): ReactElement {
+export function MonthCalendar({ selection, view }: { selection: CalendarSelection; view: CalendarView }): ReactElement {
   const { dates } = useDictionary();
-  const [pickerUnit, setPickerUnit] = useState<'year' | 'month' | null>(null);
+  const { monthIndex, showMonth, pickerUnit, setPickerUnit } = view;
   const isChoosingYear = pickerUnit === 'year';
   const firstDay = getFirstDayOfMonth(monthIndex);
   const monthTitle = dates.formatMonthAndYear(firstDay);
   const step = isChoosingYear ? OPTION_COUNT * MONTHS_PER_YEAR : 1;
 
   function selectOption(nextIndex: number): void {
-    onShowMonth(nextIndex);
+    showMonth(nextIndex);
     setPickerUnit(isChoosingYear ? 'month' : null);
   }
 
@@ -41,7 +36,7 @@ export function MonthCalendar({ selection, monthIndex, onShowMonth }: MonthCalen
         <IconButton
           icon="chevron-left"
           label={isChoosingYear ? dates.previousYears : dates.previousMonth}
-          onPress={() => onShowMonth(monthIndex - step)}
+          onPress={() => showMonth(monthIndex - step)}
         />
         <Touchable
           aria-label={dates.chooseYear(monthTitle)}
@@ -55,7 +50,7 @@ export function MonthCalendar({ selection, monthIndex, onShowMonth }: MonthCalen
         <IconButton
           icon="chevron-right"
           label={isChoosingYear ? dates.nextYears : dates.nextMonth}
-          onPress={() => onShowMonth(monthIndex + step)}
+          onPress={() => showMonth(monthIndex + step)}
         />
       </View>
       <View style={styles.grid}>

@@ -8,7 +8,7 @@ import type { ItemRow } from '@/domain/gantt/rows';
 import { useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Dictionary } from '@/i18n/dictionaries';
-import { ICON_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 
 import { BarContent } from './BarShape';
 import type { ChartLayout } from './chart-layout';
@@ -84,7 +84,14 @@ export function EdgeLayer({ bars, layout }: EdgeLayerProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   // The background keeps the today line out of the date.
-  marker: { position: 'absolute', alignItems: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.card },
+  marker: {
+    position: 'absolute',
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: BORDER_WIDTH.thin,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   left: { left: SPACING.xs, flexDirection: 'row', paddingRight: SPACING.sm },
   right: { right: SPACING.xs, flexDirection: 'row-reverse', paddingLeft: SPACING.sm },
   pinnedLabel: {

@@ -15,10 +15,11 @@ const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 export function NoDatesNotice(): ReactElement {
   const strings = useDictionary();
   const { height } = useWindowLayout();
+  const hasIllustration = height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <Card style={styles.card}>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration icon="event" />}
-      <AppText role="heading" aria-level={2} variant="cardTitle" style={styles.title}>
+      {hasIllustration && <Illustration icon="event" />}
+      <AppText role="heading" aria-level={2} variant={hasIllustration ? 'cardTitle' : 'tab'} style={styles.title}>
         {strings.gantt.emptyTitle}
       </AppText>
     </Card>

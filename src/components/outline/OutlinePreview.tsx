@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { buildPreviewTree } from '@/domain/outline/outline-tasks';
-import type { OutlineError } from '@/domain/outline/outline-types';
+import { isIncompleteDateError, type OutlineError } from '@/domain/outline/outline-types';
 import type { ParsedOutline } from '@/domain/outline/parse-outline';
 import { summarizeProject } from '@/domain/project-summary';
 import { flattenTree } from '@/domain/task-tree';
@@ -23,13 +23,21 @@ interface OutlinePreviewProps extends OutlineChoiceProps {
   onSelectError: (error: OutlineError) => void;
 }
 
+/** One answer resolves every incomplete date, so the first stands for all while the question is open. */
+function omitRepeatedDateErrors(errors: readonly OutlineError[]): OutlineError[] {
+  const firstDateError = errors.find(({ code }) => isIncompleteDateError(code));
+  return errors.filter((error) => error === firstDateError || !isIncompleteDateError(error.code));
+}
+
 /** The tasks that the text describes. Its errors come first, so that one on a distant line is seen without scrolling. */
 export function OutlinePreview({ outline, onSelectError, ...choiceProps }: OutlinePreviewProps): ReactElement {
   const strings = useDictionary().outline;
   const { entries, errors, dateQuestion } = outline;
   const tree = buildPreviewTree(entries);
   const hasErrors = errors.length > 0;
-  const errorSummary = dateQuestion?.selectedDate === null ? strings.chooseDate : strings.errorCount(errors.length);
+  const isQuestionOpen = dateQuestion?.selectedDate === null;
+  const shownErrors = isQuestionOpen ? omitRepeatedDateErrors(errors) : errors;
+  const errorSummary = isQuestionOpen ? strings.chooseDate : strings.errorCount(errors.length);
 
   return (
     <>
@@ -45,7 +53,7 @@ export function OutlinePreview({ outline, onSelectError, ...choiceProps }: Outli
         )}
       </View>
       <FlatList
-        data={[...errors, ...flattenTree(tree)]}
+        data={[...shownErrors, ...flattenTree(tree)]}
         renderItem={({ item }) =>
           'code' in item ? <OutlineErrorRow error={item} onSelect={onSelectError} /> : <OutlineTaskRow node={item} />
         }

@@ -36,7 +36,7 @@ const ParentRow = memo(function ParentRow({ parent, onSelect }: ParentRowProps):
         <AppText variant="strongBody" numberOfLines={2} isScaleLimited>
           {parent.task.title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} isScaleLimited>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2} isScaleLimited>
           {details.join(' · ')}
         </AppText>
       </View>

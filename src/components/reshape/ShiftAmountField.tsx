@@ -39,7 +39,7 @@ export function ShiftAmountField({ amount, onChange }: ShiftAmountFieldProps): R
 
   function getPresetLabel(preset: Preset): string {
     if (preset === 'other') return shift.otherAmount;
-    return preset % DAYS_PER_WEEK === 0 ? dates.weekCount(preset / DAYS_PER_WEEK) : dates.dayCount(preset);
+    return preset % DAYS_PER_WEEK === 0 ? dates.weekCount(preset / DAYS_PER_WEEK) : shift.dayAmount(preset);
   }
 
   return (

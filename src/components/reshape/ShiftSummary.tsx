@@ -20,7 +20,7 @@ interface ShiftSummaryProps {
 export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): ReactElement | null {
   const { shift, dates, errors } = useDictionary();
   const styles = useStyles();
-  const { taskCount, skippedCount, projectRange } = preview;
+  const { taskCount, skippedCount, projectRange, taskRange } = preview;
 
   if (!currentRange || !projectRange) return null;
   if (taskCount === 0) return <Notice message={shift.onlyCompletedTasks} />;
@@ -31,6 +31,7 @@ export function ShiftSummary({ preview, currentRange }: ShiftSummaryProps): Reac
   return (
     <View accessible style={styles.summary}>
       <LiveText variant="cardTitle">{shift.taskCount(taskCount)}</LiveText>
+      {taskRange && <AppText>{shift.taskDates(dates.formatRangeWithWeekdays(taskRange))}</AppText>}
       <AppText>{isEndUnchanged ? shift.sameProjectEnd(endDate) : shift.projectEnd(endDate)}</AppText>
       {skippedCount > 0 && <AppText color="secondaryText">{shift.skippedCount(skippedCount)}</AppText>}
     </View>

@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { RowLayout } from '@/components/tasks/row-layout';
 import { STATUS_ICONS } from '@/components/tasks/status-icons';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { TASK_STATUSES, type TaskStatus } from '@/domain/schemas';
-import { useDictionary } from '@/hooks/use-app-store';
+import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { STATUS_TINT_OPACITY, withOpacity } from '@/theme/colors';
 import { BORDER_WIDTH, ICON_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
+const MIN_OPTION_WIDTH = 80;
+
 interface StatusSelectorProps {
   status: TaskStatus;
-  /** False where the three labels need the whole width. */
-  hasIcons: boolean;
+  layout: RowLayout;
   onChange: (status: TaskStatus) => void;
 }
 
-export function StatusSelector({ status, hasIcons, onChange }: StatusSelectorProps): ReactElement {
+export function StatusSelector({ status, layout, onChange }: StatusSelectorProps): ReactElement {
   const strings = useDictionary();
   const styles = useStyles();
   const { colors } = useTheme();
+  // In a narrow detail the English labels need the whole width.
+  const hasIcons = useAppState((state) => state.settings.language === 'ja') || layout.hasBadgeLabel;
   const selectedStyle = {
     borderColor: colors[status],
     backgroundColor: withOpacity(colors[status], STATUS_TINT_OPACITY),
@@ -35,7 +39,7 @@ export function StatusSelector({ status, hasIcons, onChange }: StatusSelectorPro
           aria-label={strings.statuses[option]}
           aria-checked={option === status}
           onPress={() => onChange(option)}
-          style={[styles.option, option === status && selectedStyle]}
+          style={[styles.option, { minWidth: MIN_OPTION_WIDTH * layout.scale }, option === status && selectedStyle]}
         >
           {hasIcons && <Icon name={STATUS_ICONS[option]} size={ICON_SIZE.sm} color={option} />}
           <AppText variant="strongCaption" isScaleLimited>
@@ -50,7 +54,7 @@ export function StatusSelector({ status, hasIcons, onChange }: StatusSelectorPro
 const useStyles = createThemedStyles(({ colors }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   option: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,8 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatTaskPath } from '@/components/tasks/task-path';
 import { TaskMenuButton } from '@/components/tasks/TaskMenuButton';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -11,17 +13,17 @@ import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useOpenTask } from '@/hooks/use-task-detail';
 import { ICON_SIZE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
-/** Names what contains the task: its parent, which a tap opens, or its project. */
+/** Names what contains the task: its parent, which a tap opens, and its project if there is no parent or on Home. */
 export function TaskDetailHeader({ node }: { node: TaskNode }): ReactElement {
   const strings = useDictionary();
   const openTask = useOpenTask();
   const { projectId, parentId } = node.task;
-  const containerName = useAppState(
-    ({ records }) => (parentId ? records.tasks.get(parentId)?.title : records.projects.get(projectId)?.name) ?? '',
-  );
+  const projectName = useAppState(({ records }) => records.projects.get(projectId)?.name ?? '');
+  const parentTitle = useAppState(({ records }) => (parentId && records.tasks.get(parentId)?.title) ?? '');
+  const namesProject = useRoute().name === 'Home' || parentId === null;
   const name = (
     <AppText variant="strongCaption" color="secondaryText" isScaleLimited numberOfLines={1} style={styles.name}>
-      {containerName}
+      {formatTaskPath(namesProject ? projectName : null, parentTitle)}
     </AppText>
   );
 
@@ -29,7 +31,7 @@ export function TaskDetailHeader({ node }: { node: TaskNode }): ReactElement {
     <View style={styles.header}>
       {parentId ? (
         <Touchable
-          aria-label={strings.tasks.openParent(containerName)}
+          aria-label={strings.tasks.openParent(parentTitle)}
           onPress={() => openTask(parentId)}
           style={styles.container}
         >

@@ -44,11 +44,7 @@ export function TaskForm({ node, layout }: { node: TaskNode; layout: RowLayout }
         submitBehavior="blurAndSubmit"
       />
       {isLeaf(node) ? (
-        <StatusSelector
-          status={status}
-          hasIcons={layout.hasBadgeLabel}
-          onChange={(nextStatus) => edit({ status: nextStatus })}
-        />
+        <StatusSelector status={status} layout={layout} onChange={(nextStatus) => edit({ status: nextStatus })} />
       ) : (
         <View style={styles.derivedStatus}>
           <PropertyGroup>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import type { DayRange } from '@/domain/dates';
+import { countDays, type DayRange } from '@/domain/dates';
 import { getYear } from '@/domain/months';
 import { getTaskAttachments } from '@/domain/records';
 import { countOverdueDays, type TaskNode } from '@/domain/task-tree';
@@ -15,12 +15,16 @@ import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
 import type { RowLayout } from './row-layout';
 
+const DAYS_PER_YEAR = 365;
+
 interface TaskSummaryProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   node: TaskNode;
   layout: RowLayout;
   isBold?: boolean;
   /** Shown above the title, where the surrounding rows do not tell the task's project and parent. */
   path?: string;
+  /** Follows the dates. */
+  dateNote?: string;
 }
 
 /** The main part of every task row: title, dates and marks. A tap opens the task. */
@@ -29,6 +33,7 @@ export function TaskSummary({
   layout,
   isBold = false,
   path,
+  dateNote,
   style,
   ...touchableProps
 }: TaskSummaryProps): ReactElement {
@@ -40,8 +45,8 @@ export function TaskSummary({
 
   /** Shortens the range, because an ellipsis would hide its end. A parent has less room, for its progress figure. */
   function formatNarrowRange(days: DayRange): string {
-    const isThisYear = [days.startDay, days.endDay].every((day) => getYear(day) === getYear(today));
-    return subtaskProgress && isThisYear
+    const touchesThisYear = [days.startDay, days.endDay].some((day) => getYear(day) === getYear(today));
+    return subtaskProgress && touchesThisYear && countDays(days) <= DAYS_PER_YEAR
       ? strings.dates.formatRangeWithoutYear(days)
       : strings.dates.formatShortRange(days);
   }
@@ -57,13 +62,14 @@ export function TaskSummary({
     path,
     subtaskProgress && strings.projects.progressCount(subtaskProgress),
     fullDateText,
+    dateNote,
     overdueText,
     hasMemo && strings.tasks.hasMemo,
     attachmentCount > 0 && strings.tasks.attachmentCount(attachmentCount),
   ];
   const progress = progressText && (
     <AppText variant="strongCaption" color="secondaryText" isScaleLimited>
-      {progressText}
+      {layout.isWide ? progressText : `${progressText} ·`}
     </AppText>
   );
 
@@ -100,6 +106,11 @@ export function TaskSummary({
           >
             {overdueText && layout.isWide ? `${dateText} · ${overdueText}` : dateText}
           </AppText>
+          {dateNote !== undefined && (
+            <AppText variant="strongCaption" color="danger" isScaleLimited>
+              {dateNote}
+            </AppText>
+          )}
           {hasMemo && <Icon name="notes" size={ICON_SIZE.sm} />}
           {attachmentCount > 0 && <Icon name="attach-file" size={ICON_SIZE.sm} />}
         </View>

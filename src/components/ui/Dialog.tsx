@@ -49,6 +49,8 @@ export function Dialog({
   const isHeaderHidden = useIsShortWithKeyboard();
   const insets = useSafeAreaInsets();
   const isSheet = presentation === 'sheet' || (presentation === 'auto' && isCompact);
+  // A prompt is low enough to keep its padding.
+  const isDense = isShort && presentation !== 'centered';
   const margins = { marginTop: insets.top + SPACING.sm, marginBottom: isSheet ? 0 : insets.bottom + SPACING.sm };
   const sideMargin = isSheet ? 0 : SPACING.lg;
   const sidePadding = { paddingLeft: insets.left + sideMargin, paddingRight: insets.right + sideMargin };
@@ -72,7 +74,7 @@ export function Dialog({
         >
           <View style={styles.column}>
             {!isHeaderHidden && (
-              <View style={[styles.header, isShort && styles.shortHeader]}>
+              <View style={[styles.header, isDense && styles.denseHeader]}>
                 <AppText role="heading" aria-level={2} variant="dialogTitle" numberOfLines={3} style={styles.title}>
                   {title}
                 </AppText>
@@ -84,7 +86,7 @@ export function Dialog({
             ) : (
               <View style={[styles.content, styles.shrinkable]}>{children}</View>
             )}
-            <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
+            <View style={[styles.footer, isDense && styles.denseFooter]}>{footer}</View>
           </View>
           {aside && (
             <ScrollView style={styles.column} contentContainerStyle={styles.content}>
@@ -118,10 +120,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
   },
-  shortHeader: { paddingTop: SPACING.xs },
+  denseHeader: { paddingTop: SPACING.xs },
   title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
   shrinkable: { flexShrink: 1 },
   footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
-  shortFooter: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  denseFooter: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 }));

@@ -100,14 +100,15 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   field: { gap: SPACING.xs + SPACING.xxs },
   box: {
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
     borderWidth: BORDER_WIDTH.thin,
-    borderColor: colors.border,
+    // The dark control border is too close to the elevated surface of dialogs.
+    borderColor: isDark ? colors.strongBorder : colors.border,
     backgroundColor: colors.nested,
   },
   multiline: {

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,13 +52,17 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
       <AppText color="onAction" isScaleLimited style={styles.message}>
         {message}
       </AppText>
-      {toast.actions?.map((action, index) => (
-        <Touchable key={index} onPress={() => runAction(action)} style={styles.action}>
-          <AppText variant="strongBody" color="actionAccent" isScaleLimited>
-            {action.label(strings)}
-          </AppText>
-        </Touchable>
-      ))}
+      {toast.actions && (
+        <View style={styles.actions}>
+          {toast.actions.map((action, index) => (
+            <Touchable key={index} onPress={() => runAction(action)} style={styles.action}>
+              <AppText variant="strongBody" color="actionAccent" isScaleLimited>
+                {action.label(strings)}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -96,5 +100,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   interactive: { flexWrap: 'wrap' },
   passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.md },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -2,7 +2,7 @@ import type { EpochDay } from '@/domain/dates';
 import { getYear } from '@/domain/months';
 
 import { DATE_ORDERS } from './date-text';
-import type { DateChoice, DateQuestion } from './outline-types';
+import { type DateChoice, type DateQuestion, isIncompleteDateError } from './outline-types';
 import { createYearOffsetGetter } from './plan-years';
 import { type DateCells, parseRowDates, parseWrittenRow, readRowDates, type RowDates } from './row-dates';
 
@@ -65,8 +65,7 @@ export function resolveDates(
   const dates = rows.map(parseRowDates);
   const incompleteCells = rows.flatMap((cells, rowIndex) =>
     cells.flatMap((cell, index) => {
-      const error = dates[rowIndex]?.[index]?.error;
-      if (error !== 'missingYear' && error !== 'ambiguousDate') return [];
+      if (!isIncompleteDateError(dates[rowIndex]?.[index]?.error)) return [];
       return { cell, getDate: (reading: Reading) => reading[rowIndex]?.[index]?.date };
     }),
   );

@@ -84,3 +84,8 @@ export interface Outline {
   /** Set if the first row of a sheet without a header appears to name the sheet. */
   captionLineNumber?: number;
 }
+
+/** True for the errors that the date question resolves. */
+export function isIncompleteDateError(code: OutlineErrorCode | undefined): boolean {
+  return code === 'missingYear' || code === 'ambiguousDate';
+}

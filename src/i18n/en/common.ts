@@ -38,7 +38,7 @@ export const errors = {
 
 export const startup = {
   readFailedTitle: 'Your data could not be opened',
-  readFailedMessage: 'Nothing has been changed or deleted. Please try again.',
+  readFailedMessage: 'Nothing has been changed or deleted.\nPlease try again.',
   newerFormatTitle: 'Update Nidan to continue',
   newerFormatMessage: 'Your data was saved by a newer version of the app. It is safe and unchanged.',
   crashTitle: 'Something went wrong',

@@ -41,8 +41,7 @@ export const attachments: typeof en.attachments = {
     empty: (fileName) => `${describeFile(fileName)}にはデータがありません。`,
     unreadable: (fileName) =>
       `${describeFile(fileName)}は破損しているか、この端末にダウンロードされていない可能性があります。`,
-    diskFull: (fileName) =>
-      `${describeFile(fileName)}を保存できません。空き容量を増やしてから、もう一度お試しください。`,
+    diskFull: (fileName) => `${describeFile(fileName)}を保存できません。\n空き容量を増やしてください。`,
   },
   nothingAdded: 'ファイルは追加されていません。',
   acknowledge: 'OK',
@@ -50,7 +49,7 @@ export const attachments: typeof en.attachments = {
   accessDeniedTitle: '写真へのアクセス許可',
   accessDeniedMessage:
     '画像を添付するには、設定でNidanに写真へのアクセスを許可してください。コピーするのは選んだ写真だけで、端末の外には送信しません。',
-  accessLimited: '写真へのアクセスが制限されています。選んだ写真だけを受け取ります。',
+  accessLimited: '写真へのアクセスが制限されています。選択した写真のみ添付できます。',
   openSettings: '設定を開く',
 
   remove: '削除',

@@ -20,7 +20,7 @@ export const common: typeof en.common = {
   characterCount: (count, maxCount) => `${formatNumber(count)} / ${formatNumber(maxCount)}`,
   tooLong: (maxCount) => `${formatNumber(maxCount)}文字以内にしてください。`,
   unsavedTitle: '変更を保存しますか？',
-  unsavedMessage: '保存しない場合、変更内容は失われます。',
+  unsavedMessage: '保存しないと変更は失われます。',
   discard: '破棄',
   keepEditing: '編集を続ける',
 };
@@ -42,5 +42,5 @@ export const startup: typeof en.startup = {
   newerFormatTitle: 'Nidanを更新してください',
   newerFormatMessage: '新しいバージョンで保存されたデータです。\nデータはそのまま残っています。',
   crashTitle: '問題が発生しました',
-  crashMessage: '保存済みのデータはこの端末に残っています。',
+  crashMessage: '保存済みのデータは\nこの端末に残っています。',
 };

@@ -43,7 +43,7 @@ export const outline: typeof englishOutline = {
     missingYear: '2026/6/1のように、4桁の年を付けてください。',
     impossibleDate: '存在しない日付です。',
     dateOutOfRange: errors.dateOutOfRange,
-    endBeforeStart: '終了日が開始日より前です。年をまたぐ場合は、両方の日付に年を付けてください。',
+    endBeforeStart: '終了日が開始日より前です。\n年をまたぐ場合は年も入力してください。',
     unknownStatus: 'ステータスは未着手、進行中、完了のいずれかにしてください。',
     missingTitle: '日付はありますが、タスク名がありません。',
     titleTooLong: `タスク名は${formatNumber(MAX_TASK_TITLE_LENGTH)}文字以内にしてください。`,
@@ -56,7 +56,7 @@ export const outline: typeof englishOutline = {
     startDatesOnly: ([column]) => `${column}列目は開始日として読み取ります。見出し行を付けると変更できます。`,
     endDatesOnly: ([column]) => `${column}列目は終了日として読み取ります。見出し行を付けると変更できます。`,
     wrongWeekdays: (lines) => `${formatSubjects('行', lines)}は日付と曜日が一致しません。`,
-    flattenedLines: (lines) => `3階層目以降もサブタスクになります（${formatSubjects('行', lines)}）。`,
+    flattenedLines: (lines) => `${formatSubjects('行', lines)}はサブタスクにします。`,
     datesInTitles: (lines) =>
       `${formatSubjects('行', lines)}の日付はタスク名に残ります。日付を設定するには、列を分けて貼り付けてください。`,
     derivedStatuses: (lines) => `親タスクのステータスはサブタスクに連動します（${formatSubjects('行', lines)}）。`,

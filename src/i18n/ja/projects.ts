@@ -26,7 +26,7 @@ export const projects: typeof en.projects = {
   overdueCount: (count) => `期限超過${formatNumber(count)}件`,
   progress: '進捗',
   deleteTitle: (name) => `「${name}」を削除`,
-  deleteMessage: 'タスクと添付ファイルもすべて削除されます。この操作は元に戻せません。',
+  deleteMessage: 'タスクと添付ファイルも削除されます。\nこの操作は元に戻せません。',
   skippedNotice: (count) => `破損した${formatNumber(count)}件のデータを開けませんでした。データは削除されていません。`,
   listTab: 'リスト',
   ganttTab: 'ガント',

@@ -6,7 +6,7 @@ export const structure: typeof en.structure = {
   makeSubtask: 'サブタスクにする…',
   chooseParent: '親タスクを選択',
   searchParents: '親タスクを検索',
-  noMatchingParents: '該当する親タスクはありません。キーワードを変えてお試しください。',
+  noMatchingParents: '該当する親タスクはありません。\nキーワードを変えてお試しください。',
   movedToParent: '移動しました',
   madeParent: '親タスクにしました',
   duplicateTask: '複製',
