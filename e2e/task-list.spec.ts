@@ -65,6 +65,8 @@ test('a drop outside the siblings that changes no order returns the row', async 
 
   await dragRow(page, 'Paint', 'Sketch', LONG_PRESS_MS);
 
+  // The message follows the drop, which remounts the rows.
+  await expect(page.getByText('Move it to “Design”?')).toBeVisible();
   await expect.poll(() => getCenter(getRow(page, 'Paint'))).toEqual(initialCenter);
 });
 

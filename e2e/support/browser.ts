@@ -12,6 +12,11 @@ function findChromium() {
 
 export const BROWSER_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  // The browser can resolve no host name, so it reaches only the preview server.
-  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+  args: [
+    // The browser can resolve no host name, so it reaches only the preview server.
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    // Chromium would start two renderer processes for the address bar of each test's window.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  ],
 };
