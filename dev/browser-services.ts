@@ -12,7 +12,7 @@ function parsePhotoAccess(value: string | null): PhotoAccess {
   return value === 'denied' || value === 'limited' ? value : 'granted';
 }
 
-/** Reads still work and every write fails, with the message that SQLite gives on a device. */
+/** Reads still work and every record write fails, with the message that SQLite gives on a device. */
 export function withFullDisk(services: Services): Services {
   const { keyValueStore, fileStore } = services;
   return {

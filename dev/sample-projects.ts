@@ -13,42 +13,48 @@ export interface SampleProject {
 type LocalizedText = Record<Language, string>;
 
 function createKitchenProject(language: Language): SampleProject {
-  const pick = (en: string, ja: string): string => (({ en, ja }) satisfies LocalizedText)[language];
-  const demolitionMemo = pick(
+  const selectTranslation = (en: string, ja: string): string => (({ en, ja }) satisfies LocalizedText)[language];
+  const demolitionMemo = selectTranslation(
     'The skip arrives on Friday morning. Keep the old tap for the utility room.',
     '廃材コンテナは金曜の午前に到着。古い水栓は洗面所で再利用する。',
   );
   return {
-    name: pick('Kitchen renovation', 'キッチンのリフォーム'),
-    description: pick('Cabinets, worktop and new lighting', '収納、天板、照明を新しくする'),
+    name: selectTranslation('Kitchen renovation', 'キッチンのリフォーム'),
+    description: selectTranslation('Cabinets, worktop and new lighting', '収納、天板、照明を新しくする'),
     groups: [
       [
-        [pick('Design', '設計')],
-        [pick('Measure the room', '現地採寸'), -11, -10, 'completed'],
-        [pick('Sketch layouts', 'レイアウト案の作成'), -9, -5, 'completed', pick('Three options.', '3案を用意する。')],
-        [pick('Approve final plan', '最終案の承認'), -3, -3, 'completed'],
+        [selectTranslation('Design', '設計')],
+        [selectTranslation('Measure the room', '現地採寸'), -11, -10, 'completed'],
+        [
+          selectTranslation('Sketch layouts', 'レイアウト案の作成'),
+          -9,
+          -5,
+          'completed',
+          selectTranslation('Three options.', '3案を用意する。'),
+        ],
+        [selectTranslation('Approve final plan', '最終案の承認'), -3, -3, 'completed'],
       ],
       [
-        [pick('Preparation', '準備')],
-        [pick('Order cabinets', 'キャビネット発注'), -7, -2, 'completed'],
+        [selectTranslation('Preparation', '準備')],
+        [selectTranslation('Order cabinets', 'キャビネット発注'), -7, -2, 'completed'],
         [
-          pick('Get electrician quotes', '電気工事の見積もり'),
+          selectTranslation('Get electrician quotes', '電気工事の見積もり'),
           -4,
           -1,
           'inProgress',
-          pick('Two so far.', '2社から回答あり。'),
+          selectTranslation('Two so far.', '2社から回答あり。'),
         ],
-        [pick('Empty the kitchen', 'キッチンの片付け'), -2, 0, 'completed'],
-        [pick('Demolition', '解体工事'), 0, 8, 'inProgress', demolitionMemo],
+        [selectTranslation('Empty the kitchen', 'キッチンの片付け'), -2, 0, 'completed'],
+        [selectTranslation('Demolition', '解体工事'), 0, 8, 'inProgress', demolitionMemo],
       ],
       [
-        [pick('Installation', '施工')],
-        [pick('Plumbing and wiring', '配管・配線'), 6, 10],
-        [pick('Fit cabinets', 'キャビネット取り付け'), 10, 14],
-        [pick('Worktop and sink', '天板とシンク'), 15, 18],
-        [pick('Tiling and paint', 'タイル・塗装'), 18, 22],
+        [selectTranslation('Installation', '施工')],
+        [selectTranslation('Plumbing and wiring', '配管・配線'), 6, 10],
+        [selectTranslation('Fit cabinets', 'キャビネット取り付け'), 10, 14],
+        [selectTranslation('Worktop and sink', '天板とシンク'), 15, 18],
+        [selectTranslation('Tiling and paint', 'タイル・塗装'), 18, 22],
       ],
-      [[pick('Housewarming dinner', 'お披露目の食事会')]],
+      [[selectTranslation('Housewarming dinner', 'お披露目の食事会')]],
     ],
   };
 }

@@ -23,6 +23,16 @@ test('edits that were unsaved when the app ended in the background are back at t
   expect(readStoredTask(services, 'Literature review').memo).toBe('Köppen, 1918');
 });
 
+test('a draft with a date beyond the limit keeps its memo', async () => {
+  const services = await launchProject(plan);
+  const draft = { taskId: plan.ids['Literature review'], edits: { memo: 'Köppen, 1918', endDate: '2101-01-03' } };
+  services.draftStore.entries.set('draft', JSON.stringify(draft));
+
+  await restartApp(services);
+
+  expect(screen.getByDisplayValue('Köppen, 1918')).toBeOnTheScreen();
+});
+
 test('a draft is restored only once', async () => {
   const services = await leaveWithUnsavedMemo();
   await restartApp(services);

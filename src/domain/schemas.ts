@@ -73,7 +73,15 @@ export const taskSchema = z
 /** Unsaved edits, which need not be within the limits yet. */
 export const taskDraftSchema = z.object({
   taskId: idSchema,
-  edits: z.object({ ...taskFieldsSchema.shape, title: z.string(), memo: z.string() }).partial(),
+  edits: z
+    .object({
+      title: z.string(),
+      status: z.enum(TASK_STATUSES),
+      startDate: z.iso.date().nullable(),
+      endDate: z.iso.date().nullable(),
+      memo: z.string(),
+    })
+    .partial(),
 });
 
 export const attachmentSchema = z.object({

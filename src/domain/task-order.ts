@@ -45,21 +45,22 @@ export function getDropSiblingIndex(rows: readonly TaskNode[], fromRowIndex: num
   return rowsAboveDrop.filter((row) => row.task.parentId === draggedRow?.task.parentId).length;
 }
 
-export interface ForeignDrop {
+export interface CrossParentDrop {
   parent: Task;
-  /** Among the subtasks of `parent`. */
-  index: number;
+  /** Among the subtasks of `parent`. Not set if they are collapsed. */
+  index?: number;
 }
 
 /** Returns where a subtask was dropped, if that is under another parent than its own. */
-export function findForeignDrop(
+export function findCrossParentDrop(
   rows: readonly TaskNode[],
   fromRowIndex: number,
   toRowIndex: number,
-): ForeignDrop | null {
+): CrossParentDrop | null {
   const ownParentId = rows[fromRowIndex]?.task.parentId;
   const tasksAboveDrop = listRowsAboveDrop(rows, fromRowIndex, toRowIndex).map((row) => row.task);
   const parent = tasksAboveDrop.filter((task) => task.parentId === null).at(-1);
   if (!ownParentId || !parent || parent.id === ownParentId) return null;
+  if (!rows.some((row) => row.task.parentId === parent.id)) return { parent };
   return { parent, index: tasksAboveDrop.filter((task) => task.parentId === parent.id).length };
 }

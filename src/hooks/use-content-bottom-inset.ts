@@ -20,3 +20,8 @@ export function useTabBottomInset(): number {
   const bottomInset = useBottomSafeInset();
   return useWindowLayout().isCompact ? 0 : bottomInset;
 }
+
+/** The padding of a tab's content that scrolls to the edge of the screen. */
+export function useTabContentBottomInset(): number {
+  return useContentBottomInset() + useTabBottomInset();
+}

@@ -12,12 +12,16 @@ export function useDraftBackup(editor: TaskEditor): void {
   const { draftStore } = useServices();
 
   useEffect(() => {
-    let hasStoredDraft = false;
-    const subscription = AppState.addEventListener('change', (status) => {
+    function storeUnsavedEdits(): void {
       const { openTaskId: taskId, edits } = editor.store.getState();
-      const draft = status !== 'active' && taskId !== null && editor.hasUnsavedEdits() ? { taskId, edits } : null;
-      if (draft || hasStoredDraft) void storeDraft(draftStore, draft);
-      hasStoredDraft = draft !== null;
+      if (taskId !== null && editor.hasUnsavedEdits()) void storeDraft(draftStore, { taskId, edits });
+    }
+
+    // The user can leave during the launch that restores a draft.
+    if (AppState.currentState === 'background') storeUnsavedEdits();
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void storeDraft(draftStore, null);
+      else storeUnsavedEdits();
     });
     return () => subscription.remove();
   }, [draftStore, editor]);

@@ -28,15 +28,15 @@ interface FormScrolling {
 /** iOS does not keep a focused input in view when the keyboard shrinks its scroll view, so the fields scroll it themselves. */
 export function useFormViewport(scrollToOffset: (offset: number) => void): FormScrolling {
   const contentRef = useRef<View>(null);
-  const offset = useRef(0);
+  const scrollOffsetRef = useRef(0);
   const [height, setHeight] = useState(Infinity);
 
   function scrollToField(field: View): void {
     if (!contentRef.current) return;
     field.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) => {
       const minOffset = top + fieldHeight + SPACING.xs - height;
-      const nextOffset = clamp(offset.current, minOffset, Math.max(top, minOffset));
-      if (nextOffset !== offset.current) scrollToOffset(nextOffset);
+      const nextOffset = clamp(scrollOffsetRef.current, minOffset, Math.max(top, minOffset));
+      if (nextOffset !== scrollOffsetRef.current) scrollToOffset(nextOffset);
     });
   }
 
@@ -45,7 +45,7 @@ export function useFormViewport(scrollToOffset: (offset: number) => void): FormS
     contentRef,
     scrollViewProps: {
       onLayout: (event) => setHeight(event.nativeEvent.layout.height),
-      onScroll: (event) => (offset.current = event.nativeEvent.contentOffset.y),
+      onScroll: (event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y),
       scrollEventThrottle: 16,
     },
   };

@@ -8,33 +8,17 @@ import { ProjectChart } from '@/components/gantt/ProjectChart';
 import { useChartControls } from '@/components/gantt/use-chart-controls';
 import type { RevealRequest } from '@/components/gantt/use-row-reveal';
 import { ProjectHeader } from '@/components/projects/ProjectHeader';
-import { AddTaskButtons } from '@/components/tasks/AddTaskButtons';
 import { NoResults } from '@/components/tasks/NoResults';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoTasks } from '@/components/tasks/NoTasks';
 import { summarizeProject } from '@/domain/project-summary';
 import { useActions, useAppState, useDictionary } from '@/hooks/use-app-store';
-import { useContentBottomInset, useTabBottomInset } from '@/hooks/use-content-bottom-inset';
+import { useTabBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
 import type { RootScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/metrics';
 
 const CHART_MARGIN = SPACING.md;
-
-function NoTasks(): ReactElement {
-  const strings = useDictionary();
-  const bottomInset = useContentBottomInset();
-  return (
-    <EmptyState
-      icon="event"
-      title={strings.gantt.emptyTitle}
-      message={strings.gantt.noTasksMessage}
-      bottomInset={bottomInset}
-    >
-      <AddTaskButtons />
-    </EmptyState>
-  );
-}
 
 /** Leaves out a request that the List tab made before the chart first opened, so that it still opens at today. */
 function useChartRevealRequest(): RevealRequest | null {
@@ -48,6 +32,7 @@ function useChartRevealRequest(): RevealRequest | null {
 }
 
 export function ProjectGanttScreen(): ReactElement {
+  const strings = useDictionary();
   const { tree, visibleTree } = useProjectView();
   const { updateSettings } = useActions();
   const storedScale = useAppState((state) => state.settings.ganttScale);
@@ -58,7 +43,11 @@ export function ProjectGanttScreen(): ReactElement {
   const width = useProjectPaneWidth() - 2 * CHART_MARGIN;
   const marginBottom = useTabBottomInset();
   const hasTasks = tree.length > 0;
-  const emptyState = hasTasks ? <NoResults /> : <NoTasks />;
+  const emptyState = hasTasks ? (
+    <NoResults />
+  ) : (
+    <NoTasks icon="event" title={strings.gantt.emptyTitle} message={strings.gantt.noTasksMessage} />
+  );
 
   return (
     <>

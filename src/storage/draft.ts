@@ -1,12 +1,19 @@
+import { Mutex } from 'async-mutex';
+
 import { type TaskDraft, taskDraftSchema } from '@/domain/schemas';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 const DRAFT_KEY = 'draft';
 
+/** Android runs each call in its own coroutine, so a deletion could otherwise overtake the write before it. */
+const draftLock = new Mutex();
+
 /** Null deletes the stored draft. A failure is only logged, because the edits are still in memory. */
 export async function storeDraft(draftStore: KeyValueStore, draft: TaskDraft | null): Promise<void> {
   try {
-    await (draft ? draftStore.setMany({ [DRAFT_KEY]: JSON.stringify(draft) }) : draftStore.clear());
+    await draftLock.runExclusive(() =>
+      draft ? draftStore.setMany({ [DRAFT_KEY]: JSON.stringify(draft) }) : draftStore.clear(),
+    );
   } catch (error) {
     console.warn('Could not write the draft store:', error);
   }
@@ -15,7 +22,7 @@ export async function storeDraft(draftStore: KeyValueStore, draft: TaskDraft | n
 /** Reads the stored draft and deletes it, so that it is restored once. */
 export async function takeStoredDraft(draftStore: KeyValueStore): Promise<TaskDraft | null> {
   try {
-    const { [DRAFT_KEY]: json } = await draftStore.getMany([DRAFT_KEY]);
+    const { [DRAFT_KEY]: json } = await draftLock.runExclusive(() => draftStore.getMany([DRAFT_KEY]));
     if (!json) return null;
     await storeDraft(draftStore, null);
     return taskDraftSchema.parse(JSON.parse(json));

@@ -52,7 +52,7 @@ export const LIGHT_COLORS = {
   selected: withOpacity(LAVENDER, 0.2),
   danger: '#C23A24',
   // Opaque, because danger text would lose its contrast over the canvas gradient.
-  dangerTint: withOpacity('#F9EBE9', 1),
+  dangerTint: '#F9EBE9FF',
   saturday: '#2F5BD8',
   notStarted: '#85858E',
   inProgress: '#4F7CF7',

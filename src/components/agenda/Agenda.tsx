@@ -81,7 +81,12 @@ export function Agenda(): ReactElement {
 
   if (rows.length === 0)
     return (
-      <EmptyState icon="event-available" title={strings.agenda.emptyTitle} message={strings.agenda.emptyMessage} />
+      <EmptyState
+        icon="event-available"
+        title={strings.agenda.emptyTitle}
+        message={strings.agenda.emptyMessage}
+        bottomInset={bottomInset}
+      />
     );
   return (
     <FlatList

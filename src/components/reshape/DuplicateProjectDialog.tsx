@@ -47,7 +47,7 @@ export function DuplicateProjectDialog({
   );
   const [nameText, setNameText] = useState(initialName);
   const [startDate, setStartDate] = useState<string | null>(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
 
   const name = normalizeLine(nameText);
   const nameErrorCode = findFieldErrors(projectFieldsSchema, { name })?.name;
@@ -56,7 +56,7 @@ export function DuplicateProjectDialog({
   const isOutOfRange = copyRange !== null && !isWithinDateLimits(copyRange);
 
   async function saveCopy(): Promise<boolean> {
-    setIsSubmitted(true);
+    setSubmitCount((count) => count + 1);
     const project = nameErrorCode || isOutOfRange ? null : await duplicateProject(projectId, { name, startDate });
     if (project) onDuplicated?.(project.id);
     return project !== null;
@@ -81,8 +81,9 @@ export function DuplicateProjectDialog({
       <TextField
         label={projects.name}
         text={nameText}
+        submitCount={submitCount}
         maxCharacterCount={MAX_PROJECT_NAME_LENGTH}
-        error={isSubmitted ? translateNameError(nameErrorCode, strings) : undefined}
+        error={submitCount > 0 ? translateNameError(nameErrorCode, strings) : undefined}
         returnKeyType="done"
         selectTextOnFocus
         onChangeText={setNameText}
@@ -104,7 +105,7 @@ export function DuplicateProjectDialog({
             />
           </PropertyGroup>
           {isOutOfRange ? (
-            <FieldError message={errors.dateOutOfRange} />
+            <FieldError key={submitCount} message={errors.dateOutOfRange} />
           ) : (
             <AppText variant="caption" color="secondaryText">
               {structure.copyRange(dates.formatRange(copyRange))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DATE_FIELDS, type DateField } from '@/components/dates/date-fields';
@@ -10,6 +10,7 @@ import { getDayAfterPreviousSibling } from '@/domain/date-presets';
 import { countDays, type TaskDates, toDayRange, toIsoDate } from '@/domain/dates';
 import type { TaskNode } from '@/domain/task-tree';
 import { useAppStore, useDictionary } from '@/hooks/use-app-store';
+import { FormViewportContext } from '@/hooks/use-form-viewport';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { SPACING } from '@/theme/metrics';
 
@@ -19,10 +20,11 @@ interface ScheduleFieldsProps {
   node: TaskNode;
   draftDates: TaskDates;
   error?: string;
+  submitCount: number;
   onChange: (dates: TaskDates) => void;
 }
 
-export function ScheduleFields({ node, draftDates, error, onChange }: ScheduleFieldsProps): ReactElement {
+export function ScheduleFields({ node, draftDates, error, submitCount, onChange }: ScheduleFieldsProps): ReactElement {
   const strings = useDictionary();
   const { store } = useAppStore();
   const openOverlay = useOpenOverlay();
@@ -36,13 +38,20 @@ export function ScheduleFields({ node, draftDates, error, onChange }: ScheduleFi
     derivedRange && strings.tasks.derivedDatesNote,
   ].filter(Boolean);
 
+  const viewport = useContext(FormViewportContext);
+  const sectionRef = useRef<View>(null);
+  const scrollIntoView = useEffectEvent(() => sectionRef.current && viewport?.scrollToField(sectionRef.current));
+  useEffect(() => {
+    if (error !== undefined) scrollIntoView();
+  }, [error, submitCount]);
+
   function editDates(initialField: DateField): void {
     const followingDay = getDayAfterPreviousSibling(store.getState().records, node.task);
     openOverlay(DateDialog, { initialDates: dates, initialField, followingDay, onDone: onChange });
   }
 
   return (
-    <View style={styles.section}>
+    <View ref={sectionRef} style={styles.section}>
       <PropertyGroup isInvalid={error !== undefined}>
         {DATE_FIELDS.map((field) => (
           <DateRow
@@ -53,7 +62,7 @@ export function ScheduleFields({ node, draftDates, error, onChange }: ScheduleFi
           />
         ))}
       </PropertyGroup>
-      {error !== undefined && <FieldError message={error} />}
+      {error !== undefined && <FieldError key={submitCount} message={error} />}
       {notes.length > 0 && (
         <AppText variant="caption" color="secondaryText">
           {notes.join(' · ')}

@@ -33,17 +33,16 @@ export function TaskDetail({ node, width }: { node: TaskNode; width: number }): 
   const { isShort, rowScale } = useWindowLayout();
   const paddingBottom = useContentBottomInset();
   const listRef = useRef<FlatList<TaskNode>>(null);
-  const scrollToOffset = (offset: number): void => listRef.current?.scrollToOffset({ offset });
-  const { viewport, contentRef, scrollViewProps } = useFormViewport(scrollToOffset);
+  const { viewport, contentRef, scrollViewProps } = useFormViewport((offset) =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
   const isHeaderHidden = useIsShortWithKeyboard();
   const isComposerOpen = useIsComposerOpen();
   const layout = getRowLayout(width - 2 * SPACING.xl, rowScale);
   useAndroidBack(() => openTask(null), useIsFocused() && !isComposerOpen);
 
   const saveAndClose = useSingleFlight(async () => {
-    if (await editor.save()) return editor.showTask(null);
-    // The memo scrolls to its own error. The other fields are at the top.
-    if (!editor.store.getState().errors?.memo) scrollToOffset(0);
+    if (await editor.save()) editor.showTask(null);
   });
 
   return (

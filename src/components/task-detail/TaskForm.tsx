@@ -59,7 +59,13 @@ export function TaskForm({ node, layout }: { node: TaskNode; layout: RowLayout }
           </AppText>
         </View>
       )}
-      <ScheduleFields node={node} draftDates={{ startDate, endDate }} error={errors.dates} onChange={edit} />
+      <ScheduleFields
+        node={node}
+        draftDates={{ startDate, endDate }}
+        error={errors.dates}
+        submitCount={submitCount}
+        onChange={edit}
+      />
       <TextField
         label={strings.tasks.memo}
         placeholder={strings.tasks.memoPlaceholder}

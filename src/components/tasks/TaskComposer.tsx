@@ -40,22 +40,22 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
   const inputRef = useRef<TextInput>(null);
   const [title, setTitle] = useState('');
   const [dates, setDates] = useState(NO_DATES);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
 
   const fields = { ...DEFAULT_TASK_FIELDS, ...dates, title: normalizeLine(title) };
   const errors = findFieldErrors(taskFieldsSchema, fields);
-  const errorMessages = translateTaskErrors(isSubmitted ? errors : null, strings);
+  const errorMessages = translateTaskErrors(submitCount > 0 ? errors : null, strings);
 
   function resetDraft(): void {
     inputRef.current?.clear();
     setTitle('');
     setDates(NO_DATES);
-    setIsSubmitted(false);
+    setSubmitCount(0);
   }
 
   async function saveDraft(): Promise<boolean> {
     if (errors) {
-      setIsSubmitted(true);
+      setSubmitCount((count) => count + 1);
       services.haptics.play('error');
       return false;
     }
@@ -112,6 +112,7 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
             placeholder={strings.tasks.titlePlaceholder}
             text={title}
             onChangeText={setTitle}
+            submitCount={submitCount}
             maxCharacterCount={MAX_TASK_TITLE_LENGTH}
             error={errorMessages.title}
             returnKeyType="done"
@@ -122,7 +123,7 @@ export function TaskComposer({ target, onAdded, onClose }: TaskComposerProps): R
         <Button label={strings.common.add} variant="primary" disabled={fields.title === ''} onPress={addTask} />
       </View>
       <ComposerDates target={target} dates={dates} onChange={changeDates} />
-      {errorMessages.dates !== undefined && <FieldError message={errorMessages.dates} />}
+      {errorMessages.dates !== undefined && <FieldError key={submitCount} message={errorMessages.dates} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { createItemLayoutGetter } from '@/components/ui/item-layout';
 import type { TaskNode } from '@/domain/task-tree';
 import { useAppState } from '@/hooks/use-app-store';
-import { useContentBottomInset, useTabBottomInset } from '@/hooks/use-content-bottom-inset';
+import { useTabContentBottomInset } from '@/hooks/use-content-bottom-inset';
 import { useProjectPaneWidth } from '@/hooks/use-project-pane-width';
 import { useProjectView } from '@/hooks/use-project-view';
 import { useTreeStructure } from '@/hooks/use-tree-structure';
@@ -35,7 +35,7 @@ export function TaskList(): ReactElement {
   const { visibleTree, isFiltered, revealRequest } = useProjectView();
   const expandedTaskIds = useAppState((state) => state.settings.expandedTaskIds);
   const { isCompact, isShort, height, rowScale } = useWindowLayout();
-  const paddingBottom = useContentBottomInset() + useTabBottomInset();
+  const paddingBottom = useTabContentBottomInset();
   const [paddingLeft, paddingRight] = isCompact ? [SPACING.md, SPACING.md] : [SPACING.xl, SPACING.lg];
   const layout = getRowLayout(useProjectPaneWidth() - paddingLeft - paddingRight, rowScale);
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));

@@ -45,8 +45,8 @@ export function TaskSummary({
 
   /** Shortens the range, because an ellipsis would hide its end. A parent has less room, for its progress figure. */
   function formatNarrowRange(days: DayRange): string {
-    const touchesThisYear = [days.startDay, days.endDay].some((day) => getYear(day) === getYear(today));
-    return subtaskProgress && touchesThisYear && countDays(days) <= DAYS_PER_YEAR
+    const startsOrEndsInCurrentYear = [days.startDay, days.endDay].some((day) => getYear(day) === getYear(today));
+    return subtaskProgress && startsOrEndsInCurrentYear && countDays(days) <= DAYS_PER_YEAR
       ? strings.dates.formatRangeWithoutYear(days)
       : strings.dates.formatShortRange(days);
   }
@@ -104,13 +104,12 @@ export function TaskSummary({
             numberOfLines={1}
             style={styles.dates}
           >
-            {overdueText && layout.isWide ? `${dateText} · ${overdueText}` : dateText}
+            {dateText}
+            {dateNote !== undefined && (
+              <AppText variant="strongCaption" color="danger" isScaleLimited>{` ${dateNote}`}</AppText>
+            )}
+            {overdueText && layout.isWide && ` · ${overdueText}`}
           </AppText>
-          {dateNote !== undefined && (
-            <AppText variant="strongCaption" color="danger" isScaleLimited>
-              {dateNote}
-            </AppText>
-          )}
           {hasMemo && <Icon name="notes" size={ICON_SIZE.sm} />}
           {attachmentCount > 0 && <Icon name="attach-file" size={ICON_SIZE.sm} />}
         </View>

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { applyChanges } from '@/domain/change-set';
 import { getTaskTree } from '@/domain/records';
 import type { Task } from '@/domain/schemas';
-import { findForeignDrop, type ForeignDrop, getDropSiblingIndex, reorderTask } from '@/domain/task-order';
+import { findCrossParentDrop, type CrossParentDrop, getDropSiblingIndex, reorderTask } from '@/domain/task-order';
 import { flattenTree, type TaskNode, type TaskTree } from '@/domain/task-tree';
 import { useAppStore } from '@/hooks/use-app-store';
 
@@ -37,7 +37,7 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     setDraggedTaskId(taskId);
   }
 
-  function offerMove(task: Task, { parent, index }: ForeignDrop): void {
+  function offerMove(task: Task, { parent, index }: CrossParentDrop): void {
     actions.showToast({
       message: ({ tasks }) => tasks.moveOffer(parent.title),
       actions: [
@@ -59,8 +59,8 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     await actions.reorderTask(task.id, siblingIndex);
     setPendingTree(null);
     // A drag only reorders siblings, so a drop under another parent needs the user's confirmation.
-    const foreignDrop = findForeignDrop(rows, from, to);
-    if (foreignDrop && !changes.tasks) offerMove(task, foreignDrop);
+    const crossParentDrop = findCrossParentDrop(rows, from, to);
+    if (crossParentDrop && !changes.tasks) offerMove(task, crossParentDrop);
   }
 
   const endDrag = (event: ReorderableListReorderEvent): void => {

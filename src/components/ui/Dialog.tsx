@@ -49,7 +49,7 @@ export function Dialog({
   const isHeaderHidden = useIsShortWithKeyboard();
   const insets = useSafeAreaInsets();
   const isSheet = presentation === 'sheet' || (presentation === 'auto' && isCompact);
-  // A prompt is low enough to keep its padding.
+  // A centered prompt fits a short window with its full padding.
   const isDense = isShort && presentation !== 'centered';
   const margins = { marginTop: insets.top + SPACING.sm, marginBottom: isSheet ? 0 : insets.bottom + SPACING.sm };
   const sideMargin = isSheet ? 0 : SPACING.lg;

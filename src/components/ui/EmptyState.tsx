@@ -11,7 +11,7 @@ import { Illustration, type IllustrationSubject } from './Illustration';
 
 const MAX_TEXT_WIDTH = 360;
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   subject?: IllustrationSubject;
   icon: IconName;
   title: string;

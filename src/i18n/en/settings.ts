@@ -5,7 +5,7 @@ export const settings = {
   language: 'Language',
   calendar: 'Calendar',
   showJapaneseHolidays: 'Show Japanese holidays',
-  holidaysHint: 'Marks public holidays in the Gantt chart and the date picker.',
+  holidaysHint: 'Marks public holidays in the chart, the calendar and task dates.',
   storage: 'Storage',
   attachments: 'Attachments',
   fileCount: (count: number) => formatCount(count, 'file'),

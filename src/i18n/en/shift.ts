@@ -11,6 +11,7 @@ export const shift = {
   direction: 'Direction',
   directions: { earlier: 'Earlier', later: 'Later' },
   amount: 'Amount',
+  /** Japanese words an amount differently from a duration. */
   dayAmount: (count: number) => formatCount(count, 'day'),
   otherAmount: 'Other',
   unit: 'Unit',

@@ -6,7 +6,7 @@ export const settings: typeof en.settings = {
   language: '言語',
   calendar: 'カレンダー',
   showJapaneseHolidays: '日本の祝日を表示',
-  holidaysHint: 'ガントチャートとカレンダーに表示します。',
+  holidaysHint: 'ガントチャートや日付に表示します。',
   storage: 'ストレージ',
   attachments: '添付ファイル',
   fileCount: (count) => `${formatNumber(count)}件`,
