@@ -68,11 +68,6 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      // These parse every imported package to repeat what the type check reports.
-      'import/namespace': 'off',
-      'import/default': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {

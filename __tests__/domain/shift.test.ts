@@ -54,10 +54,11 @@ describe('shiftDates', () => {
 });
 
 test('previewShift counts the tasks that move and stay, and gives the new project range', () => {
-  expect(previewShift(records, request)).toMatchObject({
+  expect(previewShift(records, request)).toEqual({
     taskCount: 4,
     skippedCount: 1,
     projectRange: createRange('2026-06-01', '2026-07-07'),
+    taskRange: null,
   });
 });
 
