@@ -45,6 +45,10 @@ export function countDays(range: DayRange): number {
   return range.endDay - range.startDay + 1;
 }
 
+export function containsDay(range: DayRange, day: EpochDay): boolean {
+  return day >= range.startDay && day <= range.endDay;
+}
+
 /** A task with only one date covers that one day. */
 export function toDayRange({ startDate, endDate }: TaskDates): DayRange | null {
   const firstDate = startDate ?? endDate;

@@ -4,7 +4,7 @@ import type { DateData } from 'react-native-calendars';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { type DayRange, type EpochDay, toEpochDay } from '@/domain/dates';
+import { containsDay, type DayRange, type EpochDay, toEpochDay } from '@/domain/dates';
 import { getDayKind, getHolidayName } from '@/domain/holidays';
 import { useAppState, useDictionary } from '@/hooks/use-app-store';
 import { useRequiredContext } from '@/hooks/use-required-context';
@@ -34,7 +34,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
 
   const day = toEpochDay(date.dateString);
   const isSelected = day === selectedDay;
-  const isInRange = range !== null && day >= range.startDay && day <= range.endDay;
+  const isInRange = range !== null && containsDay(range, day);
   const labelParts = [
     strings.dates.formatDateWithWeekday(day),
     showJapaneseHolidays && getHolidayName(day, language),

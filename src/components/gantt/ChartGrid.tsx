@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { containsDay } from '@/domain/dates';
 import { listDaysOff } from '@/domain/gantt/days-off';
 import { getHeaderUnits, listPeriods } from '@/domain/gantt/periods';
 import { getDayX, getSpan } from '@/domain/gantt/timeline';
@@ -40,7 +41,7 @@ export function ChartGrid({ layout, top, height }: ChartGridProps): ReactElement
       {listPeriods(mountedDays, gridUnit).map((period) => (
         <View key={period.startDay} style={[styles.line, { left: getDayX(timeline, period.startDay) }]} />
       ))}
-      {today >= mountedDays.startDay && today <= mountedDays.endDay && (
+      {containsDay(mountedDays, today) && (
         <View
           testID="gantt-today-line"
           style={[styles.todayLine, { left: getDayX(timeline, today + 0.5) - BORDER_WIDTH.thick / 2 }]}

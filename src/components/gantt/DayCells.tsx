@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { DayRange, EpochDay } from '@/domain/dates';
+import { containsDay, type DayRange, type EpochDay } from '@/domain/dates';
 import { getDayOfMonth, listPeriods } from '@/domain/gantt/periods';
 import { getDayX, isDayWhole, type Span } from '@/domain/gantt/timeline';
 import { getDayKind } from '@/domain/holidays';
@@ -75,7 +75,7 @@ export function DayCells({ layout, markedRange }: DayCellsProps): ReactNode {
       rowScale={layout.rowScale}
       showsHolidays={showsHolidays}
       isToday={day === today}
-      isMarked={markedRange !== null && day >= markedRange.startDay && day <= markedRange.endDay}
+      isMarked={markedRange !== null && containsDay(markedRange, day)}
     />
   ));
 }

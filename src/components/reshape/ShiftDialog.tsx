@@ -31,6 +31,7 @@ interface ShiftDialogProps extends OverlayProps {
 export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): ReactElement {
   const { shift, common } = useDictionary();
   const { shiftDates } = useActions();
+  // A phone in landscape would otherwise hide the summary below the choices.
   const { isShortAndWide: hasTwoColumns } = useWindowLayout();
   const records = useAppState((state) => state.records);
   const [scope, setScope] = useState<ShiftScope>(taskId === undefined ? 'project' : 'taskAndLater');
@@ -52,7 +53,6 @@ export function ShiftDialog({ projectId, taskId, onClose }: ShiftDialogProps): R
     if (await shiftDates(request)) onClose();
   });
 
-  // A phone in landscape would otherwise hide the summary below the choices.
   const subject = (
     <AppText color="secondaryText" numberOfLines={2}>
       {task ? task.title : shift.scopes.project}

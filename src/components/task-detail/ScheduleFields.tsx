@@ -1,4 +1,4 @@
-import { type ReactElement, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DATE_FIELDS, type DateField } from '@/components/dates/date-fields';
@@ -10,7 +10,7 @@ import { getDayAfterPreviousSibling } from '@/domain/date-presets';
 import { countDays, type TaskDates, toDayRange, toIsoDate } from '@/domain/dates';
 import type { TaskNode } from '@/domain/task-tree';
 import { useAppStore, useDictionary } from '@/hooks/use-app-store';
-import { FormViewportContext } from '@/hooks/use-form-viewport';
+import { useFieldScrolling } from '@/hooks/use-field-scrolling';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { SPACING } from '@/theme/metrics';
 
@@ -37,13 +37,7 @@ export function ScheduleFields({ node, draftDates, error, submitCount, onChange 
     range && countDays(range) > 0 && strings.dates.dayCount(countDays(range)),
     derivedRange && strings.tasks.derivedDatesNote,
   ].filter(Boolean);
-
-  const viewport = useContext(FormViewportContext);
-  const sectionRef = useRef<View>(null);
-  const scrollIntoView = useEffectEvent(() => sectionRef.current && viewport?.scrollToField(sectionRef.current));
-  useEffect(() => {
-    if (error !== undefined) scrollIntoView();
-  }, [error, submitCount]);
+  const sectionRef = useFieldScrolling({ error, submitCount });
 
   function editDates(initialField: DateField): void {
     const followingDay = getDayAfterPreviousSibling(store.getState().records, node.task);

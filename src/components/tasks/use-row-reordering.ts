@@ -58,9 +58,10 @@ export function useRowReordering(tree: TaskTree, isExpanded: (parent: TaskNode) 
     services.haptics.play('light');
     await actions.reorderTask(task.id, siblingIndex);
     setPendingTree(null);
+    if (changes.tasks) return;
     // A drag only reorders siblings, so a drop under another parent needs the user's confirmation.
     const crossParentDrop = findCrossParentDrop(rows, from, to);
-    if (crossParentDrop && !changes.tasks) offerMove(task, crossParentDrop);
+    if (crossParentDrop) offerMove(task, crossParentDrop);
   }
 
   const endDrag = (event: ReorderableListReorderEvent): void => {

@@ -10,6 +10,12 @@ import { Icon, type IconName } from './Icon';
 
 export type IllustrationSubject = 'plan' | 'file';
 
+const PLAN_BARS = [
+  { status: 'completed', x: 80, y: 52, width: 34 },
+  { status: 'inProgress', x: 104, y: 74, width: 46 },
+  { status: 'notStarted', x: 136, y: 96, width: 42 },
+] as const;
+
 /** A small Gantt chart on a card. */
 function PlanDrawing(): ReactElement {
   const { colors } = useTheme();
@@ -27,33 +33,16 @@ function PlanDrawing(): ReactElement {
       <Line x1={124} y1={22} x2={124} y2={126} stroke={colors.accent} strokeWidth={1.5} />
       <Circle cx={124} cy={23} r={3.5} fill={colors.accent} />
       <Rect x={80} y={34} width={98} height={6} rx={3} fill={colors.action} />
-      <Rect
-        x={80}
-        y={52}
-        width={34}
-        height={14}
-        rx={4}
-        fill={withOpacity(colors.completed, 0.3)}
-        stroke={colors.completed}
-      />
-      <Rect
-        x={104}
-        y={74}
-        width={46}
-        height={14}
-        rx={4}
-        fill={withOpacity(colors.inProgress, 0.3)}
-        stroke={colors.inProgress}
-      />
-      <Rect
-        x={136}
-        y={96}
-        width={42}
-        height={14}
-        rx={4}
-        fill={withOpacity(colors.notStarted, 0.3)}
-        stroke={colors.notStarted}
-      />
+      {PLAN_BARS.map(({ status, ...frame }) => (
+        <Rect
+          key={status}
+          {...frame}
+          height={14}
+          rx={4}
+          fill={withOpacity(colors[status], 0.3)}
+          stroke={colors[status]}
+        />
+      ))}
     </>
   );
 }

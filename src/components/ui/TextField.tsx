@@ -1,8 +1,9 @@
-import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { countCharacters } from '@/domain/text';
 import { useDictionary } from '@/hooks/use-app-store';
+import { useFieldScrolling } from '@/hooks/use-field-scrolling';
 import { FormViewportContext } from '@/hooks/use-form-viewport';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/metrics';
@@ -50,20 +51,12 @@ export function TextField({
   const strings = useDictionary();
   const styles = useStyles();
   const viewport = useContext(FormViewportContext);
-  const fieldRef = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldScrolling({ error, submitCount, isFocused, height });
   const characterCount = countCharacters(text);
   const isNearLimit = maxCharacterCount !== undefined && characterCount >= maxCharacterCount * COUNTER_THRESHOLD_RATIO;
   const multilineStyle = inputProps.multiline && [styles.multiline, viewport && getMultilineHeights(viewport.height)];
-
-  const scrollIntoView = useEffectEvent(() => fieldRef.current && viewport?.scrollToField(fieldRef.current));
-  useEffect(() => {
-    if (isFocused) scrollIntoView();
-  }, [isFocused, height, viewport?.height]);
-  useEffect(() => {
-    if (error !== undefined) scrollIntoView();
-  }, [error, submitCount, height]);
 
   return (
     <View ref={fieldRef} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.field}>

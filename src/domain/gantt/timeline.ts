@@ -1,4 +1,13 @@
-import { countDays, DAYS_PER_WEEK, type DayRange, type EpochDay, MAX_DAY, mergeRanges, MIN_DAY } from '@/domain/dates';
+import {
+  containsDay,
+  countDays,
+  DAYS_PER_WEEK,
+  type DayRange,
+  type EpochDay,
+  MAX_DAY,
+  mergeRanges,
+  MIN_DAY,
+} from '@/domain/dates';
 import { clamp } from '@/domain/numbers';
 
 import { getPeriod } from './periods';
@@ -122,7 +131,7 @@ export function createDayAnchor(day: EpochDay): ScrollAnchor {
 
 /** The chart opens at today if today is within `barRange`, otherwise at the first bar. */
 export function createInitialAnchor(barRange: DayRange | null, today: EpochDay): ScrollAnchor {
-  const showsToday = barRange === null || (today >= barRange.startDay && today <= barRange.endDay);
+  const showsToday = barRange === null || containsDay(barRange, today);
   return showsToday ? createDayAnchor(today) : { day: barRange.startDay, ratio: 0.1, snapsToDay: true };
 }
 
